@@ -1,0 +1,50 @@
+/** Every refusal, with its HTTP status and English message. The app translates by code. */
+export const errorCodes = {
+  invalid_request: [400, "The request is not valid"],
+
+  unauthorized: [401, "Sign in to continue"],
+  token_expired: [401, "The access token has expired"],
+  wrong_credentials: [401, "Email or password is wrong"],
+
+  forbidden: [403, "This account may not do that"],
+  no_practice: [403, "Set up the practice first"],
+  not_linked: [403, "Join a practice first"],
+  archived: [403, "The practice has archived this patient"],
+  practice_closed: [403, "The practice has closed"],
+  link_expired: [403, "This link has expired"],
+
+  not_found: [404, "Not found"],
+  slot_overlaps: [409, "Time slot overlaps"],
+  stale_version: [412, "This was changed on another device"],
+  too_large: [413, "The request is too large"],
+
+  email_taken: [422, "An account with this email already exists"],
+  wrong_password: [422, "The password is wrong"],
+  reset_code_invalid: [422, "The reset code is wrong or has expired"],
+  code_not_valid: [422, "Code not valid"],
+  already_linked: [422, "This patient has already joined"],
+  patient_archived: [422, "Restore this patient first"],
+  too_many_patients: [422, "The practice has reached its limit of patients"],
+  erased: [422, "This record was erased and cannot be created again"],
+  invalid_state: [422, "That is not possible in the record's current state"],
+
+  video_too_long: [422, "Videos can be at most 60 seconds long"],
+  file_too_large: [422, "Videos can be at most 100 MB, pictures at most 30 MB"],
+  unsupported_media: [422, "The file is not a picture or video in a supported format"],
+  storage_full: [422, "The practice's storage is full"],
+  upload_incomplete: [422, "Not all of the file has arrived"],
+
+  rate_limited: [429, "Too many tries. Wait a while and try again"],
+  internal: [500, "Something went wrong on the server"],
+  unavailable: [503, "The server cannot reach its storage. Try again shortly"],
+  disk_full: [507, "The server's disk is full"],
+} as const satisfies Record<string, readonly [number, string]>;
+
+export type ErrorCode = keyof typeof errorCodes;
+
+export interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+  /** For `invalid_request`: a problem key by field path, such as `{"items.0.sets": "required"}`. */
+  fields?: Record<string, string>;
+}
