@@ -325,4 +325,37 @@ export const squats: Entry[] = [
       cue: "Ein leichtes Ziehen in der Sehne ist in Ordnung, wenn es am nächsten Morgen weg ist.",
     },
   },
+  {
+    id: "supported-deep-squat",
+    region: "knee",
+    kind: "mobility",
+    position: "standing",
+    level: "moderate",
+    equipment: ["table"],
+    oneSided: false,
+    dose: { sets: 2, reps: 8, perWeek: 5 },
+    easier: "mini-squat",
+    en: {
+      title: "Supported deep squat",
+      aliases: ["assisted full squat", "deep knee bend", "counter squat"],
+      steps: [
+        "Hold the edge of a fixed counter with both hands, feet shoulder-width apart.",
+        "Sink into as deep a squat as your knees allow.",
+        "Stay for two breaths.",
+        "Use arms and legs together to come up.",
+      ],
+      cue: "Let your arms take enough weight for the bottom position to feel easy.",
+    },
+    de: {
+      title: "Tiefe Hocke mit Festhalten",
+      aliases: ["assistierte tiefe Kniebeuge", "Deep Squat", "endgradige Knieflexion im Stand"],
+      steps: [
+        "Stehen Sie schulterbreit und fassen Sie die Kante einer festen Arbeitsplatte.",
+        "Sinken Sie so tief in die Hocke, wie die Knie es zulassen.",
+        "Bleiben Sie zwei Atemzüge.",
+        "Kommen Sie mit Armen und Beinen wieder hoch.",
+      ],
+      cue: "Die Arme übernehmen so viel Gewicht, dass sich die tiefe Position leicht anfühlt.",
+    },
+  },
 ];
