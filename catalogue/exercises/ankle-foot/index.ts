@@ -1,3 +1,16 @@
 import type { Entry } from "../../entry";
+import { ankleMobility } from "./ankle-mobility";
+import { ankleStrength } from "./ankle-strength";
+import { calfAndSoleStretches } from "./calf-and-sole-stretches";
+import { calfRaises } from "./calf-raises";
+import { toesAndArch } from "./toes-and-arch";
+import { walksAndHops } from "./walks-and-hops";
 
-export const ankleFoot: Entry[] = [];
+export const ankleFoot: Entry[] = [
+  ...ankleMobility,
+  ...calfRaises,
+  ...ankleStrength,
+  ...calfAndSoleStretches,
+  ...toesAndArch,
+  ...walksAndHops,
+];
