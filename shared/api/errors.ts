@@ -28,6 +28,12 @@ export const errorCodes = {
   erased: [422, "This record was erased and cannot be created again"],
   invalid_state: [422, "That is not possible in the record's current state"],
 
+  plan_empty: [422, "An active plan needs at least one exercise"],
+  plan_ended: [422, "This plan has ended. Continue it as a copy"],
+  plan_started: [422, "The start date cannot change once the plan is under way"],
+  plan_not_draft: [422, "A plan that was activated can only be ended"],
+  log_closed: [422, "Only your own entries can be undone, a patient's only for today and yesterday"],
+
   video_too_long: [422, "Videos can be at most 60 seconds long"],
   file_too_large: [422, "Videos can be at most 100 MB, pictures at most 30 MB"],
   unsupported_media: [422, "The file is not a picture or video in a supported format"],

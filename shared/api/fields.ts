@@ -13,6 +13,10 @@ export const fieldProblems = {
   timeZone: "is not a time zone such as Europe/Berlin",
   decimals: "has more than two decimals",
   passwordShort: "needs at least 8 characters",
+  repsOrHold: "or holdSeconds must be given, but not both",
+  weekdayCount: "must be the number of chosen weekdays",
+  beforeStart: "lies before the start date",
+  repeatedId: "holds an id twice",
   mustAccept: "must be accepted",
 } as const;
 export type FieldProblem = keyof typeof fieldProblems;

@@ -1,10 +1,13 @@
 import type { z } from "zod";
 import { accountRoutes } from "./accounts";
+import { completionRoutes } from "./completions";
 import { exerciseRoutes } from "./exercises";
 import { mediaRoutes } from "./media";
 import { notificationRoutes } from "./notifications";
 import { patientRoutes } from "./patients";
+import { planRoutes } from "./plans";
 import { practiceRoutes } from "./practice";
+import { progressRoutes } from "./progress";
 import type { ParamNames } from "./route";
 import { systemRoutes } from "./system";
 
@@ -14,6 +17,9 @@ export const contract = {
   ...practiceRoutes,
   ...patientRoutes,
   ...exerciseRoutes,
+  ...planRoutes,
+  ...completionRoutes,
+  ...progressRoutes,
   ...mediaRoutes,
   ...notificationRoutes,
 };
