@@ -42,9 +42,12 @@ export function endByHand(plan: Plan, today: CalendarDate): Plan {
 /** Whether the start date can still move without rewriting a day that counts. */
 export function canMoveStart(plan: Plan, today: CalendarDate, logs: readonly LogFact[]) {
   if (!plan.activatedOn || plan.startDate > today) return true;
+  return !hasLogs(plan, logs) && laterOf(plan.startDate, plan.activatedOn) >= today;
+}
+
+function hasLogs(plan: Plan, logs: readonly LogFact[]) {
   const itemIds = new Set(plan.revisions.map((revision) => revision.itemId));
-  const hasLogs = logs.some((log) => isDone(log) && itemIds.has(log.planItemId));
-  return !hasLogs && laterOf(plan.startDate, plan.activatedOn) >= today;
+  return logs.some((log) => isDone(log) && itemIds.has(log.planItemId));
 }
 
 function asTyped(current: Plan | null, save: PlanSave, { now, newId }: SaveContext): Plan {
@@ -119,7 +122,8 @@ function edit(current: Plan, typed: Plan, save: PlanSave, context: SaveContext):
   let { startDate, endDate } = typed;
   if (startDate !== current.startDate) {
     if (!canMoveStart(current, today, logs)) return { refusal: "plan_started" };
-    if (current.activatedOn !== today) startDate = laterOf(startDate, today);
+    // Only a plan that is still as fresh as a draft can be backdated.
+    if (current.activatedOn !== today || hasLogs(current, logs)) startDate = laterOf(startDate, today);
   }
 
   const endsInThePast = endDate !== null && endDate < today;
