@@ -1,0 +1,38 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { Ref } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { space } from "@/constants/theme";
+import { useBottomInset } from "@/hooks/useEdgeInsets";
+import { useRefresh } from "@/hooks/useRefresh";
+
+import { addButtonClearance } from "./Screen";
+
+interface ListProps<Item> extends Omit<FlashListProps<Item>, "onRefresh"> {
+  onRefresh?: () => Promise<unknown>;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+const Gap = () => <View style={styles.gap} />;
+
+/** A recycling list with the page's gutter and gaps, for a `Screen` with `scroll={false}`. */
+export function List<Item>({ onRefresh, contentContainerStyle, ...rest }: ListProps<Item>) {
+  const paddingBottom = addButtonClearance + useBottomInset();
+  const refresh = useRefresh(onRefresh);
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      ItemSeparatorComponent={Gap}
+      // Otherwise a changed search keeps an old row in view and hides the best matches above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={StyleSheet.flatten([styles.content, { paddingBottom }, contentContainerStyle])}
+      {...(onRefresh && refresh)}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingTop: space.md },
+  gap: { height: space.sm },
+});

@@ -1,0 +1,7 @@
+import { useTranslation } from "react-i18next";
+
+import type { Language } from "@shared/languages";
+
+export function useLanguage() {
+  return useTranslation().i18n.language as Language;
+}

@@ -1,0 +1,3 @@
+import type en from "../en/calendar";
+
+export default {} satisfies typeof en;

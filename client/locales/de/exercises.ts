@@ -1,0 +1,3 @@
+import type en from "../en/exercises";
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from "../en/invoices";
+
+export default {} satisfies typeof en;

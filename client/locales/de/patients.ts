@@ -1,0 +1,3 @@
+import type en from "../en/patients";
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from "../en/plans";
+
+export default {} satisfies typeof en;

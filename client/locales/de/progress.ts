@@ -1,0 +1,3 @@
+import type en from "../en/progress";
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from "../en/videos";
+
+export default {} satisfies typeof en;

@@ -1,0 +1,36 @@
+export default {
+  offline: "Offline",
+  waiting: "Waiting to sync",
+  waitingCount_one: "1 change is saved on this device",
+  waitingCount_other: "{{count}} changes are saved on this device",
+  failedCount_one: "1 change was not sent",
+  failedCount_other: "{{count}} changes were not sent",
+  show: "Show",
+  retry: "Retry",
+  notSent: "Not sent: {{reason}}",
+  failedTitle: "Changes not sent",
+  nothingFailed: "Nothing needs your attention now.",
+  unreadable_one:
+    "1 saved change cannot be read by this version of the app. It stays on the device; an update may send it.",
+  unreadable_other:
+    "{{count}} saved changes cannot be read by this version of the app. They stay on the device; an update may send them.",
+  discard: {
+    title: "Discard this change?",
+    message: "It exists only on this device and will be lost.",
+  },
+  change: "Change",
+  resources: {
+    me: "Profile",
+    practice: "Practice",
+    patients: "Patient",
+    exercises: "Exercise",
+    plans: "Plan",
+    templates: "Template",
+    completions: "Exercise log",
+    media: "Upload",
+    videos: "Video feedback",
+    messages: "Message",
+    appointments: "Appointment",
+    invoices: "Invoice",
+  },
+};

@@ -1,0 +1,124 @@
+import { daysBetween, wallTimeAt, weekdayOf, type CalendarDate, type Moment, type Weekday } from "./dates";
+import type { Language } from "./languages";
+
+// Own tables rather than Intl: a list formats thousands of dates, and each engine abbreviates differently.
+const words = {
+  en: {
+    locale: "en-GB",
+    weekdays: ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"],
+    shortWeekdays: ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"],
+    months: "January February March April May June July August September October November December".split(
+      " ",
+    ),
+    shortMonths: "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" "),
+    afterDay: "",
+    separator: "/",
+    nearDays: ["yesterday", "today", "tomorrow"],
+    daysAgo: (days: number) => `${days} days ago`,
+    inDays: (days: number) => `in ${days} days`,
+  },
+  de: {
+    locale: "de-DE",
+    weekdays: ["Montag", "Dienstag", "Mittwoch", "Donnerstag", "Freitag", "Samstag", "Sonntag"],
+    shortWeekdays: ["Mo", "Di", "Mi", "Do", "Fr", "Sa", "So"],
+    months: "Januar Februar März April Mai Juni Juli August September Oktober November Dezember".split(" "),
+    shortMonths: "Jan. Feb. März Apr. Mai Juni Juli Aug. Sept. Okt. Nov. Dez.".split(" "),
+    afterDay: ".",
+    separator: ".",
+    nearDays: ["gestern", "heute", "morgen"],
+    daysAgo: (days: number) => `vor ${days} Tagen`,
+    inDays: (days: number) => `in ${days} Tagen`,
+  },
+} satisfies Record<Language, unknown>;
+
+export type DateStyle =
+  "numeric" | "short" | "medium" | "long" | "weekday" | "weekdayYear" | "full" | "month";
+
+export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+function createFormat(language: Language) {
+  const own = words[language];
+
+  function weekday(day: Weekday, length: "short" | "long" = "short") {
+    return (length === "short" ? own.shortWeekdays : own.weekdays)[day - 1] ?? "";
+  }
+
+  function date(value: CalendarDate, style: DateStyle = "medium"): string {
+    const [year, month, day] = value.split("-");
+    const ordinal = `${Number(day)}${own.afterDay}`;
+    const monthName = own.months[Number(month) - 1];
+    const short = `${ordinal} ${own.shortMonths[Number(month) - 1]}`;
+    switch (style) {
+      case "numeric":
+        return [day, month, year].join(own.separator);
+      case "short":
+        return short;
+      case "medium":
+        return `${short} ${year}`;
+      case "long":
+        return `${ordinal} ${monthName} ${year}`;
+      case "weekday":
+        return `${weekday(weekdayOf(value))}, ${short}`;
+      case "weekdayYear":
+        return `${weekday(weekdayOf(value))}, ${short} ${year}`;
+      case "full":
+        return `${weekday(weekdayOf(value), "long")}, ${ordinal} ${monthName}`;
+      case "month":
+        return `${monthName} ${year}`;
+    }
+  }
+
+  const isSameYear = (a: CalendarDate, b: CalendarDate) => a.slice(0, 4) === b.slice(0, 4);
+
+  return {
+    language,
+    locale: own.locale,
+    weekday,
+    date,
+    time: (moment: Moment, timeZone: string) => wallTimeAt(moment, timeZone).time,
+
+    dateTime(moment: Moment, timeZone: string, style: DateStyle = "weekday") {
+      const wall = wallTimeAt(moment, timeZone);
+      return `${date(wall.date, style)}, ${wall.time}`;
+    },
+
+    /** "Today", "Tomorrow", "Yesterday" or "Wed, 6 Jan": for headings and appointments. */
+    day(value: CalendarDate, today: CalendarDate) {
+      const near = own.nearDays[daysBetween(today, value) + 1];
+      return near ? capitalised(near) : date(value, isSameYear(value, today) ? "weekday" : "weekdayYear");
+    },
+
+    /** "today", "3 days ago" or "in 5 days", and the date beyond a month: for the middle of a sentence. */
+    relative(value: CalendarDate, today: CalendarDate) {
+      const days = daysBetween(today, value);
+      if (Math.abs(days) > 30) return date(value, isSameYear(value, today) ? "short" : "medium");
+      return own.nearDays[days + 1] ?? (days < 0 ? own.daysAgo(-days) : own.inDays(days));
+    },
+
+    /** At most two decimals, with no grouping, so that it can be typed back in. */
+    number(value: number) {
+      const text = String(Number(value.toFixed(2)));
+      return language === "de" ? text.replace(".", ",") : text;
+    },
+  };
+}
+
+export type Format = ReturnType<typeof createFormat>;
+
+export const formats: Record<Language, Format> = { en: createFormat("en"), de: createFormat("de") };
+
+/** Reads a date as typed, day first: 6.1.2027, 06/01/2027, 06012027 or 2027-01-06. Null if there is none. */
+export function parseTypedDate(text: string): CalendarDate | null {
+  const typed = text.trim();
+  const dayFirst =
+    /^(\d{1,2})[./,\s-]+(\d{1,2})[./,\s-]+(\d{4})$/.exec(typed) ?? /^(\d\d)(\d\d)(\d{4})$/.exec(typed);
+  const iso =
+    dayFirst
+      ?.slice(1)
+      .reverse()
+      .map((part) => part.padStart(2, "0"))
+      .join("-") ?? typed;
+  if (!/^\d{4}-\d\d-\d\d$/.test(iso)) return null;
+  const time = Date.parse(iso);
+  return !Number.isNaN(time) && new Date(time).toISOString().startsWith(iso) ? iso : null;
+}
