@@ -1,0 +1,35 @@
+import { useRef } from "react";
+import type { FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
+
+import { errorCodeOf, type AppErrorCode } from "@/lib/apiError";
+import { errorText } from "@/lib/errorText";
+
+/**
+ * Validates a form and sends it, once at a time. A refusal shows beside the field that `fieldOfError`
+ * names for its code, and otherwise comes back as `problem`. What was typed stays.
+ */
+export function useSubmit<Values extends FieldValues, Parsed>(
+  form: UseFormReturn<Values, unknown, Parsed>,
+  send: (values: Parsed) => Promise<unknown>,
+  fieldOfError: Partial<Record<AppErrorCode, FieldPath<Values>>> = {},
+) {
+  const isSending = useRef(false);
+
+  async function sendOnce(values: Parsed) {
+    if (isSending.current) return;
+    isSending.current = true;
+    try {
+      await send(values);
+    } catch (error) {
+      const field = fieldOfError[errorCodeOf(error)];
+      form.setError(field ?? "root", { message: errorText(error) }, { shouldFocus: true });
+    }
+    isSending.current = false;
+  }
+
+  return {
+    submit: () => void form.handleSubmit(sendOnce)(),
+    isSubmitting: form.formState.isSubmitting,
+    problem: form.formState.errors.root?.message,
+  };
+}
