@@ -21,7 +21,13 @@ export function AccountLinks() {
         {t("auth.signedInAs", { email })}
       </Text>
       <Stack row wrap gap="sm" style={styles.buttons}>
-        <Button compact variant="plain" icon="settings" label={t("common.nav.Settings")} onPress={() => navigation.navigate("Settings")} />
+        <Button
+          compact
+          variant="plain"
+          icon="settings"
+          label={t("common.nav.Settings")}
+          onPress={() => navigation.navigate("Settings")}
+        />
         <SignOutButton compact variant="plain" />
       </Stack>
     </Stack>

@@ -37,15 +37,31 @@ export function AccountPage({ title, intro, onBack, children }: AccountPageProps
   return (
     <View style={[styles.page, isWide && styles.widePage, { paddingTop: top }]}>
       <AboveKeyboard>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[isWide && styles.centred, { paddingBottom: bottom + space.xl }]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[isWide && styles.centred, { paddingBottom: bottom + space.xl }]}
+        >
           <View style={[styles.column, isWide && styles.card]}>
             <View style={styles.bar}>
               {onBack ? (
-                <IconButton icon="arrow-left" label={t("common.back")} large onPress={onBack} style={styles.back} />
+                <IconButton
+                  icon="arrow-left"
+                  label={t("common.back")}
+                  large
+                  onPress={onBack}
+                  style={styles.back}
+                />
               ) : (
                 <Logo size={size.field} />
               )}
-              <Button compact variant="plain" icon="globe" label={name} onPress={() => setPreferences({ language })} style={styles.language} />
+              <Button
+                compact
+                variant="plain"
+                icon="globe"
+                label={name}
+                onPress={() => setPreferences({ language })}
+                style={styles.language}
+              />
             </View>
             <View style={styles.words}>
               <Text variant="title" heading={1}>
@@ -65,7 +81,14 @@ const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.card },
   widePage: { backgroundColor: colors.page },
   centred: { flexGrow: 1, justifyContent: "center", paddingTop: space.xl },
-  column: { width: "100%", maxWidth: 480, alignSelf: "center", padding: space.xl, paddingBottom: 0, gap: space.lg },
+  column: {
+    width: "100%",
+    maxWidth: 480,
+    alignSelf: "center",
+    padding: space.xl,
+    paddingBottom: 0,
+    gap: space.lg,
+  },
   card: {
     padding: space.xxl,
     paddingBottom: space.xxl,

@@ -37,10 +37,27 @@ export function LogoField({ value, onChange }: { value: LogoChoice; onChange: (l
         ) : typeof value === "string" ? (
           <MediaImage path={value} contentFit="contain" accessibilityLabel={label} style={styles.logo} />
         ) : (
-          <Image source={{ uri: value.uri }} resizeMode="contain" accessibilityLabel={label} style={styles.logo} />
+          <Image
+            source={{ uri: value.uri }}
+            resizeMode="contain"
+            accessibilityLabel={label}
+            style={styles.logo}
+          />
         )}
-        <Button compact variant="secondary" label={t(value ? "auth.practice.replaceLogo" : "auth.practice.chooseLogo")} onPress={choose} />
-        {value !== null && <IconButton icon="trash-2" color="error" label={t("common.remove")} onPress={() => onChange(null)} />}
+        <Button
+          compact
+          variant="secondary"
+          label={t(value ? "auth.practice.replaceLogo" : "auth.practice.chooseLogo")}
+          onPress={choose}
+        />
+        {value !== null && (
+          <IconButton
+            icon="trash-2"
+            color="error"
+            label={t("common.remove")}
+            onPress={() => onChange(null)}
+          />
+        )}
       </Stack>
     </Field>
   );

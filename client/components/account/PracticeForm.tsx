@@ -20,7 +20,8 @@ import { practiceInput, type Practice } from "@shared/api/practice";
 import { verbatimInput } from "./inputKinds";
 import { LogoField, type LogoChoice } from "./LogoField";
 
-const readRate = (typed: string) => Number(/^\s*(\d+(?:[.,]\d+)?)\s*%?\s*$/.exec(typed)?.[1]?.replace(",", "."));
+const readRate = (typed: string) =>
+  Number(/^\s*(\d+(?:[.,]\d+)?)\s*%?\s*$/.exec(typed)?.[1]?.replace(",", "."));
 
 const practiceForm = practiceInput.extend({
   defaultTaxRate: z
@@ -75,19 +76,63 @@ export function PracticeForm({ practice, submitLabel, onSaved, onDirtyChange }: 
     <Stack gap="lg">
       <FormField control={control} name="name" label={t("auth.practice.name")} autoComplete="organization" />
       <FormField control={control} name="address" label={t("auth.practice.address")} multiline />
-      <Controller control={control} name="logo" render={({ field }) => <LogoField value={field.value} onChange={field.onChange} />} />
+      <Controller
+        control={control}
+        name="logo"
+        render={({ field }) => <LogoField value={field.value} onChange={field.onChange} />}
+      />
       {practice && (
-        <FormField control={control} name="timeZone" label={t("auth.practice.timeZone")} hint={t("auth.practice.timeZoneHint")} {...verbatimInput} />
+        <FormField
+          control={control}
+          name="timeZone"
+          label={t("auth.practice.timeZone")}
+          hint={t("auth.practice.timeZoneHint")}
+          {...verbatimInput}
+        />
       )}
 
       <SectionTitle title={t("auth.practice.invoices")} caps />
-      <FormField control={control} name="defaultTaxRate" label={t("auth.practice.taxRate")} hint={t("auth.practice.taxRateHint")} inputMode="decimal" suffix="%" />
+      <FormField
+        control={control}
+        name="defaultTaxRate"
+        label={t("auth.practice.taxRate")}
+        hint={t("auth.practice.taxRateHint")}
+        inputMode="decimal"
+        suffix="%"
+      />
       {isExempt && (
-        <FormField control={control} name="taxExemptionNote" label={t("auth.practice.exemption")} hint={t("auth.practice.exemptionHint")} optional />
+        <FormField
+          control={control}
+          name="taxExemptionNote"
+          label={t("auth.practice.exemption")}
+          hint={t("auth.practice.exemptionHint")}
+          optional
+        />
       )}
-      <FormField control={control} name="taxId" label={t("auth.practice.taxId")} optional autoCapitalize="characters" autoCorrect={false} />
-      <FormField control={control} name="invoicePrefix" label={t("auth.practice.prefix")} hint={t("auth.practice.prefixHint")} optional autoCapitalize="characters" autoCorrect={false} />
-      <FormField control={control} name="paymentDetails" label={t("auth.practice.payment")} hint={t("auth.practice.paymentHint")} optional />
+      <FormField
+        control={control}
+        name="taxId"
+        label={t("auth.practice.taxId")}
+        optional
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormField
+        control={control}
+        name="invoicePrefix"
+        label={t("auth.practice.prefix")}
+        hint={t("auth.practice.prefixHint")}
+        optional
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormField
+        control={control}
+        name="paymentDetails"
+        label={t("auth.practice.payment")}
+        hint={t("auth.practice.paymentHint")}
+        optional
+      />
       <Field label={t("auth.practice.currency")}>
         <Text color="secondary">{t("auth.practice.euro")}</Text>
       </Field>

@@ -9,7 +9,9 @@ import { getServerAddress, setServerAddress } from "@/lib/serverAddress";
 export function ServerAddressForm({ onSaved }: { onSaved: () => void }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { address: getServerAddress() } });
-  const { submit, isSubmitting, problem } = useSubmit(form, ({ address }) => setServerAddress(address).then(onSaved));
+  const { submit, isSubmitting, problem } = useSubmit(form, ({ address }) =>
+    setServerAddress(address).then(onSaved),
+  );
   return (
     <>
       <FormField

@@ -12,7 +12,11 @@ export function SignOutButton(look: Pick<ButtonProps, "variant" | "compact" | "s
   const label = t("auth.signOut");
 
   async function leave() {
-    const question = { title: t("auth.signOutQuestion"), message: t("auth.unsent", { count }), confirmLabel: label };
+    const question = {
+      title: t("auth.signOutQuestion"),
+      message: t("auth.unsent", { count }),
+      confirmLabel: label,
+    };
     if (count > 0 && !(await confirm(question))) return;
     await signOut().catch((error: unknown) => toast.error(errorText(error)));
   }

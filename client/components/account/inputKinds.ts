@@ -2,7 +2,11 @@ import type { TextInputProps } from "react-native";
 
 export const verbatimInput = { autoCapitalize: "none", autoCorrect: false } satisfies TextInputProps;
 
-export const emailInput = { ...verbatimInput, inputMode: "email", autoComplete: "email" } satisfies TextInputProps;
+export const emailInput = {
+  ...verbatimInput,
+  inputMode: "email",
+  autoComplete: "email",
+} satisfies TextInputProps;
 
 export const passwordInput = {
   ...verbatimInput,

@@ -17,7 +17,8 @@ export default function NoAccessScreen() {
   const format = useFormat();
   const me = useMe();
   const reason = me?.state === "practice_closed" ? "closed" : "archived";
-  const erasedOn = me?.erasureAt && localDateAt(me.erasureAt, Intl.DateTimeFormat().resolvedOptions().timeZone);
+  const erasedOn =
+    me?.erasureAt && localDateAt(me.erasureAt, Intl.DateTimeFormat().resolvedOptions().timeZone);
 
   async function checkAgain() {
     try {
@@ -30,8 +31,12 @@ export default function NoAccessScreen() {
 
   return (
     <AccountPage title={t(`auth.noAccess.${reason}Title`)} intro={t(`auth.noAccess.${reason}`)}>
-      {erasedOn && <Notice icon="clock" message={t("auth.noAccess.erasure", { date: format.date(erasedOn, "long") })} />}
-      {reason === "archived" && <Button variant="secondary" icon="refresh-cw" label={t("auth.noAccess.check")} onPress={checkAgain} />}
+      {erasedOn && (
+        <Notice icon="clock" message={t("auth.noAccess.erasure", { date: format.date(erasedOn, "long") })} />
+      )}
+      {reason === "archived" && (
+        <Button variant="secondary" icon="refresh-cw" label={t("auth.noAccess.check")} onPress={checkAgain} />
+      )}
       <AccountLinks />
     </AccountPage>
   );

@@ -28,7 +28,11 @@ export default function ResetPasswordScreen({ navigation }: ScreenProps<"ResetPa
   const isRequest = progress.step === "request";
   const Step = isRequest ? RequestCode : ChoosePassword;
   return (
-    <AccountPage title={t("auth.reset.title")} intro={isRequest ? t("auth.reset.intro") : undefined} onBack={navigation.goBack}>
+    <AccountPage
+      title={t("auth.reset.title")}
+      intro={isRequest ? t("auth.reset.intro") : undefined}
+      onBack={navigation.goBack}
+    >
       <Step {...progress} onChange={setProgress} />
     </AccountPage>
   );
@@ -43,29 +47,66 @@ function RequestCode({ email, onChange }: StepProps) {
   });
   return (
     <>
-      <FormField control={form.control} name="email" label={t("auth.email")} {...emailInput} onSubmitEditing={submit} />
+      <FormField
+        control={form.control}
+        name="email"
+        label={t("auth.email")}
+        {...emailInput}
+        onSubmitEditing={submit}
+      />
       {problem && <Notice tone="error" message={problem} />}
       <Button label={t("auth.reset.send")} loading={isSubmitting} onPress={submit} />
-      <Button compact variant="plain" label={t("auth.reset.haveCode")} onPress={() => onChange({ email: form.getValues("email"), step: "hasCode" })} />
+      <Button
+        compact
+        variant="plain"
+        label={t("auth.reset.haveCode")}
+        onPress={() => onChange({ email: form.getValues("email"), step: "hasCode" })}
+      />
     </>
   );
 }
 
 function ChoosePassword({ email, step, onChange }: StepProps) {
   const { t } = useTranslation();
-  const form = useForm({ resolver: zodResolver(resetConfirmInput), defaultValues: { email, code: "", password: "" } });
+  const form = useForm({
+    resolver: zodResolver(resetConfirmInput),
+    defaultValues: { email, code: "", password: "" },
+  });
   const { control } = form;
-  const { submit, isSubmitting, problem } = useSubmit(form, confirmPasswordReset, { reset_code_invalid: "code" });
+  const { submit, isSubmitting, problem } = useSubmit(form, confirmPasswordReset, {
+    reset_code_invalid: "code",
+  });
   return (
     <>
       {step === "sent" && <Notice icon="mail" message={t("auth.reset.sent", { email })} />}
       {step === "noMail" && <Notice message={t("auth.reset.noMail")} />}
-      {step === "hasCode" && <FormField control={control} name="email" label={t("auth.email")} {...emailInput} />}
-      <FormField control={control} name="code" label={t("auth.reset.code")} {...verbatimInput} autoComplete="one-time-code" onSubmitEditing={() => form.setFocus("password")} />
-      <FormField control={control} name="password" label={t("auth.reset.newPassword")} hint={t("auth.passwordHint")} {...newPasswordInput} onSubmitEditing={submit} />
+      {step === "hasCode" && (
+        <FormField control={control} name="email" label={t("auth.email")} {...emailInput} />
+      )}
+      <FormField
+        control={control}
+        name="code"
+        label={t("auth.reset.code")}
+        {...verbatimInput}
+        autoComplete="one-time-code"
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <FormField
+        control={control}
+        name="password"
+        label={t("auth.reset.newPassword")}
+        hint={t("auth.passwordHint")}
+        {...newPasswordInput}
+        onSubmitEditing={submit}
+      />
       {problem && <Notice tone="error" message={problem} />}
       <Button label={t("auth.reset.confirm")} loading={isSubmitting} onPress={submit} />
-      <Button compact variant="plain" label={t("auth.reset.again")} onPress={() => onChange({ email: form.getValues("email"), step: "request" })} />
+      <Button
+        compact
+        variant="plain"
+        label={t("auth.reset.again")}
+        onPress={() => onChange({ email: form.getValues("email"), step: "request" })}
+      />
     </>
   );
 }

@@ -46,17 +46,33 @@ export default function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("password")}
       />
-      <FormField control={form.control} name="password" label={t("auth.password")} {...passwordInput} enterKeyHint="go" onSubmitEditing={submit} />
+      <FormField
+        control={form.control}
+        name="password"
+        label={t("auth.password")}
+        {...passwordInput}
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
       {problem && <Notice tone="error" message={problem} />}
       <Stack gap="sm">
         <Button label={t("auth.signIn")} loading={isSubmitting} onPress={submit} />
-        <Button compact variant="plain" label={t("auth.forgot")} onPress={() => navigation.navigate("ResetPassword")} />
+        <Button
+          compact
+          variant="plain"
+          label={t("auth.forgot")}
+          onPress={() => navigation.navigate("ResetPassword")}
+        />
       </Stack>
       <Stack gap="sm">
         <Text variant="row" color="secondary" center>
           {t("auth.newHere")}
         </Text>
-        <Button variant="secondary" label={t("auth.createAccount")} onPress={() => navigation.navigate("SignUp")} />
+        <Button
+          variant="secondary"
+          label={t("auth.createAccount")}
+          onPress={() => navigation.navigate("SignUp")}
+        />
       </Stack>
       {canChangeServerAddress && (
         <Button

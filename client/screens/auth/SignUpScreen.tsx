@@ -24,7 +24,13 @@ export default function SignUpScreen({ navigation }: ScreenProps<"SignUp">) {
   const [isReading, setReading] = useState(false);
   const form = useForm({
     resolver: zodResolver(signUpInput),
-    defaultValues: { role: isInvited ? "patient" : undefined, displayName: "", email: "", password: "", acceptPrivacy: false },
+    defaultValues: {
+      role: isInvited ? ("patient" as const) : undefined,
+      displayName: "",
+      email: "",
+      password: "",
+      acceptPrivacy: false,
+    },
   });
   const { control } = form;
   const { submit, isSubmitting, problem } = useSubmit(form, signUp, { email_taken: "email" });
@@ -39,14 +45,44 @@ export default function SignUpScreen({ navigation }: ScreenProps<"SignUp">) {
         control={control}
         name="role"
         render={({ field, fieldState }) => (
-          <Field label={t("auth.signUp.role")} hint={field.value && t(`auth.signUp.${field.value}Hint`)} error={fieldState.error && "choose"}>
-            <SegmentedControl label={t("auth.signUp.role")} options={roles} value={field.value} onChange={field.onChange} />
+          <Field
+            label={t("auth.signUp.role")}
+            hint={field.value && t(`auth.signUp.${field.value}Hint`)}
+            error={fieldState.error && "choose"}
+          >
+            <SegmentedControl
+              label={t("auth.signUp.role")}
+              options={roles}
+              value={field.value}
+              onChange={field.onChange}
+            />
           </Field>
         )}
       />
-      <FormField control={control} name="displayName" label={t("auth.signUp.name")} autoComplete="name" autoCapitalize="words" enterKeyHint="next" onSubmitEditing={() => form.setFocus("email")} />
-      <FormField control={control} name="email" label={t("auth.email")} {...emailInput} enterKeyHint="next" onSubmitEditing={() => form.setFocus("password")} />
-      <FormField control={control} name="password" label={t("auth.password")} hint={t("auth.passwordHint")} {...newPasswordInput} />
+      <FormField
+        control={control}
+        name="displayName"
+        label={t("auth.signUp.name")}
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("email")}
+      />
+      <FormField
+        control={control}
+        name="email"
+        label={t("auth.email")}
+        {...emailInput}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <FormField
+        control={control}
+        name="password"
+        label={t("auth.password")}
+        hint={t("auth.passwordHint")}
+        {...newPasswordInput}
+      />
       <Controller
         control={control}
         name="acceptPrivacy"
@@ -58,7 +94,13 @@ export default function SignUpScreen({ navigation }: ScreenProps<"SignUp">) {
       />
       {problem && <Notice tone="error" message={problem} />}
       <Button label={t("auth.createAccount")} loading={isSubmitting} onPress={submit} />
-      <Button compact variant="plain" icon="shield" label={t("auth.signUp.read")} onPress={() => setReading(true)} />
+      <Button
+        compact
+        variant="plain"
+        icon="shield"
+        label={t("auth.signUp.read")}
+        onPress={() => setReading(true)}
+      />
       <PrivacyNotice visible={isReading} onClose={() => setReading(false)} />
     </AccountPage>
   );
