@@ -5,8 +5,8 @@ import sharp from "sharp";
 
 /** The app's mark on a 100 × 100 grid: a figure in a side stretch. */
 const logo = {
-  head: { cx: 54, cy: 32, r: 7.5 },
-  limbs: "M36 79 47 60 62 79M47 60Q46 52 49 45M49 45Q60 46 70 54M49 45C35 38 38 19 57 16",
+  head: { cx: 58, cy: 31, r: 7.5 },
+  limbs: "M33 81 47 62 62 81M47 62Q47 53 51 46M51 46Q63 50 75 45M51 46Q35 39 38 19",
   strokeWidth: 7,
 };
 

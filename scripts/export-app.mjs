@@ -1,5 +1,6 @@
 // Bundles the app: `web` into dist/web, `phones` (iOS and Android) into dist/phones.
 import { spawnSync } from "node:child_process";
+import { readFileSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
 
@@ -25,4 +26,15 @@ const { status } = spawnSync(
     stdio: "inherit",
   },
 );
-process.exit(status ?? 1);
+if (status !== 0) process.exit(status ?? 1);
+
+// Expo puts all that two lazy screens share into one file, and has no setting to keep it from loading
+// first. The page only names that file; client/lib/sharedChunk.web.ts loads it when it is needed.
+if (target === "web") {
+  const page = new URL("../dist/web/index.html", import.meta.url);
+  const sharedScript = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
+  writeFileSync(
+    page,
+    readFileSync(page, "utf8").replace(sharedScript, '<meta name="shared-chunk" content="$1">'),
+  );
+}

@@ -5,7 +5,9 @@ import { View, type StyleProp, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { size, space } from "@/constants/theme";
+import { useIsWide } from "@/hooks/useIsWide";
 import { makeStyles } from "@/hooks/useTheme";
+import { destinationIcons } from "@/navigation/areas";
 
 import { IconButton } from "./IconButton";
 import { joinFacts, Text, type Facts } from "./Text";
@@ -26,7 +28,12 @@ function useGoBack() {
   const route = useContext(NavigationRouteContext);
   const state = navigation?.getState();
   const isPushed = state?.type === "stack" && state.routes[0]?.key !== route?.key;
-  return isPushed && (() => navigation?.goBack());
+  const isInSidebar =
+    useIsWide() &&
+    state?.routes[0]?.name === "Tabs" &&
+    state.routes[1]?.key === route?.key &&
+    String(route?.name) in destinationIcons;
+  return isPushed && !isInSidebar && (() => navigation?.goBack());
 }
 
 export function Header(props: HeaderProps & { column?: StyleProp<ViewStyle> }) {

@@ -21,7 +21,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
     <View role="radiogroup" aria-label={props.label} style={styles.group}>
       {props.options.map(({ value, label, icon }) => {
         const isChosen = value === props.value;
-        const ink = isChosen ? "accentText" : "secondary";
+        const ink = isChosen ? "accentText" : "text";
         return (
           <Touchable
             key={value}

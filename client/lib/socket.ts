@@ -1,4 +1,4 @@
-import type { Socket } from "socket.io-client";
+import { io, type Socket } from "socket.io-client";
 import { create } from "zustand";
 
 import type { ServerEvents } from "@shared/api/events";
@@ -51,10 +51,7 @@ export function keepSocketOpen({ listen, onRefused }: SocketListeners) {
   }
 
   async function connect(wanted: string) {
-    const [{ io }, token] = await Promise.all([
-      import("socket.io-client"),
-      accessTokenFor(currentUser()?.id, expiredToken),
-    ]);
+    const token = await accessTokenFor(currentUser()?.id, expiredToken);
     if (wanted !== audience()) return openLater();
     const opened: AppSocket = io(getServerAddress(), {
       auth: { token },

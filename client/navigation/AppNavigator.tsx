@@ -79,6 +79,16 @@ function AreaNavigator({ area, isSignedIn }: { area: Area; isSignedIn: boolean }
 
 function AreaTabs({ area }: { area: Area }) {
   const isWide = useIsWide();
+
+  // Once the first screen has settled, the other tabs are fetched so that they open at once.
+  useEffect(() => {
+    const timer = setTimeout(
+      () => void Promise.allSettled(area.tabs.map((name) => screens[name].load())),
+      2000,
+    );
+    return () => clearTimeout(timer);
+  }, [area]);
+
   return (
     <AboveTabBar value={!isWide}>
       <Tabs.Navigator

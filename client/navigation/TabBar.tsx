@@ -72,7 +72,7 @@ const useStyles = makeStyles(({ colors }) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: size.field,
+    minWidth: 58,
     minHeight: 56,
     alignItems: "center",
     justifyContent: "center",

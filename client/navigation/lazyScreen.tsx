@@ -1,4 +1,4 @@
-import { useEffect, useState, type ComponentType } from "react";
+import { createElement, useEffect, useState, type ComponentType } from "react";
 
 import { ErrorBoundary } from "@/components/ErrorBoundary";
 import { ErrorState, LoadingState } from "@/components/QueryState";
@@ -33,4 +33,16 @@ export function lazyScreen<Props extends object>(
 
   // The navigator passes each screen the params of its own name.
   return { path, load, component: LazyScreen as ComponentType<object> };
+}
+
+/** A screen that comes with the app's first download. The getter keeps the other role's code from running. */
+export function firstScreen<Props extends object>(path: string, getScreen: () => ComponentType<Props>) {
+  function FirstScreen(props: Props) {
+    return <ErrorBoundary>{createElement(getScreen(), props)}</ErrorBoundary>;
+  }
+  return {
+    path,
+    load: async () => ({ default: getScreen() }),
+    component: FirstScreen as ComponentType<object>,
+  };
 }

@@ -1,7 +1,15 @@
+import { StackActions } from "@react-navigation/native";
+
 import { currentUser } from "@/lib/session";
 import type { Notification } from "@shared/api/notifications";
 
 import { navigationRef, openTab } from "./navigationRef";
+import type { StackParams } from "./types";
+
+// `navigate` would hand an open screen another patient's id, and leave it what was typed for the first.
+function push<Name extends keyof StackParams>(name: Name, params?: StackParams[Name]) {
+  navigationRef.dispatch(StackActions.push(name, params));
+}
 
 /** Leads to what a tapped notification is about. */
 export function openNotification({ kind, patientId, subjectId }: Notification) {
@@ -14,20 +22,18 @@ export function openNotification({ kind, patientId, subjectId }: Notification) {
     case "plan_changed":
       return openTab("Today");
     case "message":
-      return isPatient ? openTab("MyChat") : navigationRef.navigate("Chat", { patientId });
+      return isPatient ? openTab("MyChat") : push("Chat", { patientId });
     case "video_submitted":
-      return subjectId
-        ? navigationRef.navigate("VideoReview", { videoId: subjectId })
-        : navigationRef.navigate("Videos");
+      return subjectId ? push("VideoReview", { videoId: subjectId }) : push("Videos");
     case "video_feedback":
-      return navigationRef.navigate("MyVideos");
+      return push("MyVideos");
     case "appointment_requested":
     case "appointment_changed":
       return openTab(isPatient ? "MyAppointments" : "Calendar");
     case "invoice_issued":
-      return navigationRef.navigate("MyInvoices");
+      return push("MyInvoices");
     case "patient_joined":
     case "deletion_requested":
-      return navigationRef.navigate("PatientDetail", { patientId });
+      return push("PatientDetail", { patientId });
   }
 }

@@ -1,7 +1,10 @@
-import { lazyScreen } from "./lazyScreen";
+import DashboardScreen from "@/screens/therapist/DashboardScreen";
+import TodayScreen from "@/screens/patient/TodayScreen";
+
+import { firstScreen, lazyScreen } from "./lazyScreen";
 import type { ScreenName } from "./types";
 
-/** Every screen, with its address below /app/. Each is loaded when first needed. */
+/** Every screen, with its address below /app/. All but each role's first are loaded when needed. */
 export const screens = {
   SignIn: lazyScreen("sign-in", () => import("@/screens/auth/SignInScreen")),
   SignUp: lazyScreen("sign-up", () => import("@/screens/auth/SignUpScreen")),
@@ -11,7 +14,7 @@ export const screens = {
   NoAccess: lazyScreen("no-access", () => import("@/screens/auth/NoAccessScreen")),
   More: lazyScreen("more", () => import("@/screens/MoreScreen")),
   Settings: lazyScreen("settings", () => import("@/screens/SettingsScreen")),
-  Dashboard: lazyScreen("dashboard", () => import("@/screens/therapist/DashboardScreen")),
+  Dashboard: firstScreen("dashboard", () => DashboardScreen),
   Patients: lazyScreen("patients", () => import("@/screens/therapist/PatientsScreen")),
   Library: lazyScreen("library", () => import("@/screens/therapist/LibraryScreen")),
   Calendar: lazyScreen("calendar", () => import("@/screens/therapist/CalendarScreen")),
@@ -35,7 +38,7 @@ export const screens = {
   AppointmentEditor: lazyScreen("appointment", () => import("@/screens/therapist/AppointmentEditorScreen")),
   Invoices: lazyScreen("invoices", () => import("@/screens/therapist/InvoicesScreen")),
   InvoiceEditor: lazyScreen("invoice", () => import("@/screens/therapist/InvoiceEditorScreen")),
-  Today: lazyScreen("today", () => import("@/screens/patient/TodayScreen")),
+  Today: firstScreen("today", () => TodayScreen),
   MyProgress: lazyScreen("progress", () => import("@/screens/patient/MyProgressScreen")),
   MyChat: lazyScreen("chat", () => import("@/screens/patient/MyChatScreen")),
   MyAppointments: lazyScreen("appointments", () => import("@/screens/patient/MyAppointmentsScreen")),

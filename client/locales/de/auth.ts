@@ -1,7 +1,7 @@
 import type en from "../en/auth";
 
 export default {
-  tagline: "Übungspläne, die auch gemacht werden.",
+  tagline: "Ihre Übungen, Termine und Praxis an einem Ort.",
   signIn: "Anmelden",
   signOut: "Abmelden",
   email: "E-Mail",
@@ -44,7 +44,7 @@ export default {
   server: {
     label: "Serveradresse",
     current: "Server: {{host}}",
-    hint: "Diese Adresse erhalten Sie von Ihrer Praxis. Sie steht auf Ihrer Einladung.",
+    hint: "Diese Adresse erhalten Sie von Ihrer Praxis.",
     connect: "Verbinden",
   },
   setup: {

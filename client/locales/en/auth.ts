@@ -1,5 +1,5 @@
 export default {
-  tagline: "Exercise plans that get done.",
+  tagline: "Your exercises, appointments and practice in one place.",
   signIn: "Sign in",
   signOut: "Sign out",
   email: "Email",
@@ -40,7 +40,7 @@ export default {
   server: {
     label: "Server address",
     current: "Server: {{host}}",
-    hint: "Your practice gives you this address. It is on your invitation.",
+    hint: "Your practice gives you this address.",
     connect: "Connect",
   },
   setup: {
