@@ -1,9 +1,8 @@
-import { useEffect, useId } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
-import { create } from "zustand";
 
 import { radius, size, space } from "@/constants/theme";
+import { makeUseIsNewest } from "@/hooks/useIsNewest";
 import { useOverlays, type Menu, type MenuItem } from "@/lib/overlays";
 
 import { Button } from "./Button";
@@ -13,7 +12,7 @@ import { Text } from "./Text";
 import { ToastView } from "./ToastView";
 import { Touchable } from "./Touchable";
 
-const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+const useIsNewestHost = makeUseIsNewest();
 
 /**
  * Draws the open menu, question and toast. The app has one and so has each sheet; only the newest
@@ -21,14 +20,8 @@ const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
  */
 export function OverlayHost() {
   const { t } = useTranslation();
-  const id = useId();
-  const isNewest = useHosts(({ ids }) => ids.at(-1) === id);
+  const isNewest = useIsNewestHost();
   const { menu, question, toast } = useOverlays();
-
-  useEffect(() => {
-    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id]);
 
   if (!isNewest) return null;
   return (

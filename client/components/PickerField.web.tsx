@@ -33,7 +33,7 @@ export function PickerField({ mode, value, onChange, min, max, ...field }: Picke
             border: 0,
             background: "none",
             color: colors.text,
-            font: `${typography.body.fontSize}px system-ui, sans-serif`,
+            font: `${typography.body.fontSize}px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
           }}
         />
       </View>

@@ -4,6 +4,7 @@ import { Animated, Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radius, shadow, size, space } from "@/constants/theme";
+import { makeUseIsNewest } from "@/hooks/useIsNewest";
 import { useIsWide } from "@/hooks/useIsWide";
 import { makeStyles } from "@/hooks/useTheme";
 import { easeTo } from "@/lib/motion";
@@ -24,12 +25,15 @@ export interface SheetFrameProps {
   broad?: boolean;
 }
 
+const useIsTopSheet = makeUseIsNewest();
+
 /** The look of a sheet. Screens use `Sheet`, which adds what opens on top of it. */
 export function SheetFrame(props: SheetFrameProps & { overlay?: ReactNode }) {
   const { title, onClose, children, footer, fill, broad, overlay } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
+  const isOnTop = useIsTopSheet();
   const insets = useSafeAreaInsets();
   const [shown] = useState(() => new Animated.Value(0));
   useEffect(() => easeTo(shown, 1), [shown]);
@@ -41,6 +45,7 @@ export function SheetFrame(props: SheetFrameProps & { overlay?: ReactNode }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={!isOnTop}
       onRequestClose={onClose}
       supportedOrientations={["portrait", "landscape"]}
     >

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 
 import { confirmDiscard } from "@/lib/overlays";
 
@@ -10,6 +10,15 @@ export function useLeaveGuard(isDirty: boolean) {
   usePreventRemove(isDirty, async ({ data }) => {
     if (mayLeave.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
+
+  // Closing or reloading a browser tab. A phone has no such event.
+  useEffect(() => {
+    if (!isDirty) return;
+    const ask = (event: Event) => mayLeave.current || event.preventDefault();
+    globalThis.addEventListener?.("beforeunload", ask);
+    return () => globalThis.removeEventListener?.("beforeunload", ask);
+  }, [isDirty]);
+
   return () => {
     mayLeave.current = true;
   };

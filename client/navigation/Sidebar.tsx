@@ -16,6 +16,16 @@ import { destinationIcons, type Area, type Destination } from "./areas";
 import { navigationRef, openTab } from "./navigationRef";
 import { useBadges } from "./useBadges";
 
+const homeOf: Record<string, Destination | undefined> = {
+  PatientDetail: "Patients",
+  PlanEditor: "Patients",
+  PlanDetail: "Patients",
+  Chat: "Chats",
+  VideoReview: "Videos",
+  AppointmentEditor: "Calendar",
+  InvoiceEditor: "Invoices",
+};
+
 /** Takes the place of the tab bar and the More screen on a wide screen, beside pushed screens too. */
 export function Sidebar({ area, state }: { area: Area; state: NavigationState }) {
   const { t } = useTranslation();
@@ -26,6 +36,7 @@ export function Sidebar({ area, state }: { area: Area; state: NavigationState })
   const [tabs, firstPushed] = state.routes;
   const current =
     area.more.find((name) => name === firstPushed?.name) ??
+    (firstPushed && homeOf[firstPushed.name]) ??
     (tabs && getFocusedRouteNameFromRoute(tabs)) ??
     area.tabs[0];
 
