@@ -23,6 +23,8 @@ export function List<Item>({ onRefresh, contentContainerStyle, ...rest }: ListPr
     <FlashList
       keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={Gap}
+      // Every row drawn ahead is drawn again on each keystroke of a search.
+      drawDistance={120}
       // Otherwise a changed search keeps an old row in view and hides the best matches above it.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={StyleSheet.flatten([styles.content, { paddingBottom }, contentContainerStyle])}
