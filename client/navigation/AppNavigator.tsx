@@ -13,7 +13,7 @@ import { useNotificationTaps } from "@/hooks/useNotifications";
 import { useTheme } from "@/hooks/useTheme";
 
 import { areaOf, destinationIcons, type Area, type Destination } from "./areas";
-import { forgetWantedPath, linkingFor, stateAfterSignIn } from "./linking";
+import { forgetWantedPath, linkingFor, stateAfterSignIn, useInvite } from "./linking";
 import { navigationRef } from "./navigationRef";
 import { openNotification } from "./openNotification";
 import { screens } from "./screens";
@@ -43,7 +43,8 @@ function AreaNavigator({ area, isSignedIn }: { area: Area; isSignedIn: boolean }
 
   useEffect(() => {
     if (isSignedIn) forgetWantedPath();
-  }, [isSignedIn]);
+    if (hasTabs) useInvite.setState({ code: null });
+  }, [isSignedIn, hasTabs]);
 
   // A browser keeps titles in its history, so they never name a patient.
   const pageTitle = (name = "") =>

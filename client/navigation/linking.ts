@@ -1,15 +1,25 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
 
 import type { Area } from "./areas";
 import { screens } from "./screens";
 import type { ScreenName, StackParams } from "./types";
 
 /** The code of an invite link, kept while its owner signs up or in. */
-export const useInvite = create<{ code: string | null }>(() => ({ code: null }));
+export const useInvite = create<{ code: string | null }>()(
+  persist((): { code: string | null } => ({ code: null }), {
+    name: "invite",
+    storage: createJSONStorage(() => AsyncStorage),
+    // Storage answers late, and must not replace the code of a link that was just opened.
+    merge: (stored, current) => (current.code ? current : { ...current, ...(stored as object) }),
+  }),
+);
 
 /** An address opened while signed out, which is where signing in leads. */
 let wantedPath: string | undefined;
+let hasBeenSignedIn = false;
 
 const pathsOf = (names: ScreenName[]) => Object.fromEntries(names.map((name) => [name, screens[name].path]));
 
@@ -38,8 +48,6 @@ export function linkingFor(area: Area): LinkingOptions<StackParams> {
     },
   };
 }
-
-let hasBeenSignedIn = false;
 
 export function stateAfterSignIn(area: Area) {
   return wantedPath ? getStateFromPath(wantedPath, configOf(area)) : undefined;

@@ -18,14 +18,9 @@ export default function JoinPracticeScreen() {
   const { t } = useTranslation();
   const invitedCode = useInvite(({ code }) => code);
   const form = useForm({ resolver: zodResolver(joinInput), values: { code: invitedCode ?? "" } });
-  const { submit, isSubmitting, problem } = useSubmit(
-    form,
-    async ({ code }) => {
-      await joinPractice(code);
-      useInvite.setState({ code: null });
-    },
-    { code_not_valid: "code" },
-  );
+  const { submit, isSubmitting, problem } = useSubmit(form, ({ code }) => joinPractice(code), {
+    code_not_valid: "code",
+  });
 
   return (
     <AccountPage title={t("auth.join.title")} intro={t("auth.join.intro")}>
