@@ -49,9 +49,9 @@ export function isDue(dose: Pick<Dose, "perWeek" | "weekdays">, date: CalendarDa
 /** The item and those that it continues, which share its rhythm. */
 function lineOf(record: ItemRecord, ledger: Ledger) {
   const line = new Set([record]);
-  for (const { revisions } of line) {
+  for (const { revisions, exerciseId } of line) {
     const before = ledger.get(revisions[0]?.replacesItemId ?? "");
-    if (before && before.revisions[0]?.exerciseId === revisions[0]?.exerciseId) line.add(before);
+    if (before?.exerciseId === exerciseId) line.add(before);
   }
   return [...line];
 }
@@ -119,11 +119,13 @@ export function dayOf(history: { plans: readonly Plan[]; logs: readonly Log[] },
   return { date, entries, state, startsOn: startsOn ?? null, minutesLeft: estimatedMinutes(left) };
 }
 
-function inPlanOrder(a: DayEntry, b: DayEntry) {
+type Prescribed = Pick<DayEntry, "plan" | "item">;
+
+export function inPlanOrder(a: Prescribed, b: Prescribed) {
   if (a.plan !== b.plan) {
     return a.plan.startDate.localeCompare(b.plan.startDate) || a.plan.id.localeCompare(b.plan.id);
   }
-  const order = ({ plan, item }: DayEntry) =>
+  const order = ({ plan, item }: Prescribed) =>
     plan.items.find(({ id }) => id === item.itemId)?.order ?? plan.items.length;
   return order(a) - order(b);
 }

@@ -13,6 +13,7 @@ export interface History<P extends Schedule = Schedule, L extends LogFact = LogF
 
 export interface ItemRecord<P extends Schedule = Schedule> {
   plan: P;
+  exerciseId: string;
   /** Oldest first, and never empty. */
   revisions: ItemRevision[];
   firstDay: CalendarDate;
@@ -38,6 +39,7 @@ export function ledgerOf<P extends Schedule>({ plans, logs, joinedOn }: History<
       } else {
         ledger.set(revision.itemId, {
           plan,
+          exerciseId: revision.exerciseId,
           revisions: [revision],
           firstDay,
           doneDates: new Set(),

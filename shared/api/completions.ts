@@ -24,6 +24,7 @@ export type Completion = z.infer<typeof completion>;
 export const completionInput = z.object({
   id: id.optional(),
   planItemId: id,
+  patientId: id.optional().describe("If given, it must be the item's patient"),
   completedAt: instantInput,
   localDate: calendarDate.describe("The day that it counts for, as the device's calendar showed it"),
   painScore: z.int().min(0).max(10).nullish(),
