@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 
+import { ledgerOf } from "@shared/adherence/ledger";
 import { progressOf } from "@shared/adherence/progress";
 
 import { useLogbook } from "./useCompletions";
@@ -20,10 +21,13 @@ export function useProgress({ id, timeZone, joinedOn }: ProgressOwner) {
     if (!plans || !logbook) return undefined;
     const history = { plans, logs: logbook.logs, joinedOn };
     const zone = timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone;
-    return {
-      history,
-      progress: progressOf({ ...history, timeZone: zone, lastSyncAt: logbook.lastSyncAt }, today),
-    };
+    const ledger = ledgerOf(history);
+    const progress = progressOf(
+      { ...history, timeZone: zone, lastSyncAt: logbook.lastSyncAt },
+      today,
+      ledger,
+    );
+    return { history, ledger, progress };
   }, [plans, logbook, joinedOn, timeZone, today]);
 
   const error = plansAnswer.error ?? logbookAnswer.error;

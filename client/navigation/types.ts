@@ -33,7 +33,7 @@ export type StackParams = {
   PatientForm: { patientId?: string } | undefined;
   PatientImport: undefined;
   /** A new plan gets its id from the caller. */
-  PlanEditor: { patientId: string; planId: string; templateId?: string; copyOf?: string };
+  PlanEditor: { patientId: string; planId: string; templateId?: string; copyOf?: string; itemId?: string };
   PlanDetail: { patientId: string; planId: string };
   Templates: undefined;
   ExerciseForm: { exerciseId?: string; copyOf?: string; title?: string } | undefined;

@@ -1,6 +1,6 @@
 import type { Progress } from "../api/progress";
-import { localDateAt, type Moment } from "../dates";
-import { ledgerOf, type History } from "./ledger";
+import { localDateAt, type CalendarDate } from "../dates";
+import { ledgerOf, type History, type Ledger } from "./ledger";
 import { painByDay } from "./logs";
 import { summaryOf } from "./summary";
 import { runOfWeeks, weeksOf } from "./weeks";
@@ -11,12 +11,15 @@ export interface ProgressInput extends History {
 }
 
 /** The one calculation behind the API's answer, the therapist's Progress tab and the patient's own charts. */
-export function progressOf(input: ProgressInput, today: string): Progress {
-  const localDate = (moment: Moment | null) => (moment ? localDateAt(moment, input.timeZone) : null);
-  const ledger = ledgerOf(input);
+export function progressOf(
+  input: ProgressInput,
+  today: CalendarDate,
+  ledger: Ledger = ledgerOf(input),
+): Progress {
+  const lastSyncOn = input.lastSyncAt && localDateAt(input.lastSyncAt, input.timeZone);
   const weeks = weeksOf(ledger, today);
   return {
-    ...summaryOf({ ...input, lastSyncOn: localDate(input.lastSyncAt) }, today, ledger),
+    ...summaryOf({ ...input, lastSyncOn }, today, ledger),
     today,
     weeks,
     weeksOnTarget: runOfWeeks(weeks),

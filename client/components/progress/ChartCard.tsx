@@ -54,7 +54,7 @@ export function ChartCard({ title, emptyText, numbers, children }: ChartCardProp
           </Stack>
         ))}
         {lines.length > shownLines && (
-          <Button variant="plain" label={t("progress.notes.more")} onPress={showMore} />
+          <Button variant="plain" label={t("common.showMore")} onPress={showMore} />
         )}
       </Sheet>
     </Card>

@@ -21,6 +21,7 @@ export default {
   saved: "Gespeichert",
   search: "Suchen",
   share: "Teilen",
+  showMore: "Mehr zeigen",
   undo: "Rückgängig",
   optional: "optional",
   clearSearch: "Suche leeren",

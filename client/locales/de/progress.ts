@@ -23,7 +23,6 @@ export default {
   notOnDevice: "Auf diesem Gerät fehlen vielleicht Einträge. Sie erscheinen, sobald Sie online sind.",
   figure: {
     title: "Adhärenz, letzte 7 Tage",
-    explain: "Wie wird das berechnet?",
     sum: "{{done}} von {{target}} in den letzten 7 Tagen",
     doneRule: "Erledigt: {{done}}. Jede Übung zählt einmal am Tag; Ausgelassenes zählt nicht.",
     targetRule:
@@ -50,7 +49,6 @@ export default {
     onTarget: "Im Ziel ab 80 %",
     weekOf: "Woche vom {{date}}",
     gap: "Kein Plan",
-    showNumbers: "Zahlen zeigen",
     numbersOf: "Zahlen zeigen: {{title}}",
     painSummary: "Von {{first}} am {{firstDate}} auf {{last}} am {{lastDate}}",
   },
@@ -90,8 +88,14 @@ export default {
     change: "Diese Übung ändern",
     chat: "Chat öffnen",
   },
-  notes: { title: "Kommentare und Ausgelassenes", none: "Nichts in diesem Zeitraum.", more: "Mehr zeigen" },
+  notes: { title: "Kommentare und Ausgelassenes", none: "Nichts in diesem Zeitraum." },
   report: {
+    forPatient: "Für den Patienten",
+    forDoctor: "Für die verordnende Praxis",
+    forDoctorHint: "Mit Ihrer Diagnosenotiz",
+    painCourse: "Schmerz, zuerst und zuletzt",
+    weeksLegend:
+      "In Prozent · gestrichelt: im Ziel ab 80 · schraffiert: laufende oder Teilwoche · ▼ Plan geändert",
     action: "Verlaufsbericht",
     title: "Verlaufsbericht",
     period: "{{from}} bis {{to}}",

@@ -19,6 +19,7 @@ export default {
   saved: "Saved",
   search: "Search",
   share: "Share",
+  showMore: "Show more",
   undo: "Undo",
   optional: "optional",
   clearSearch: "Clear search",

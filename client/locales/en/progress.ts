@@ -18,7 +18,6 @@ export default {
     "This device may not hold all of this patient's entries. The rest appears once you are online.",
   figure: {
     title: "Adherence, last 7 days",
-    explain: "How is this worked out?",
     sum: "{{done}} of {{target}} in the last 7 days",
     doneRule: "Done: {{done}}. Each exercise counts once a day; skips do not count.",
     targetRule:
@@ -44,7 +43,6 @@ export default {
     onTarget: "On target from 80 %",
     weekOf: "Week of {{date}}",
     gap: "No plan",
-    showNumbers: "Show numbers",
     numbersOf: "Show numbers: {{title}}",
     painSummary: "From {{first}} on {{firstDate}} to {{last}} on {{lastDate}}",
   },
@@ -78,8 +76,13 @@ export default {
     change: "Change this exercise",
     chat: "Open chat",
   },
-  notes: { title: "Comments and skips", none: "None in this period.", more: "Show more" },
+  notes: { title: "Comments and skips", none: "None in this period." },
   report: {
+    forPatient: "For the patient",
+    forDoctor: "For the referring doctor",
+    forDoctorHint: "With your diagnosis note",
+    painCourse: "Pain, first and last",
+    weeksLegend: "In percent · dashed: on target from 80 · hatched: running or part week · ▼ plan changed",
     action: "Progress report",
     title: "Progress report",
     period: "{{from}} to {{to}}",
