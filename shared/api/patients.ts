@@ -1,8 +1,9 @@
 import { z } from "zod";
 import { calendarDate, email, id, instant, optionalText, requiredText, text } from "./fields";
+import { adherenceSummary } from "./progress";
 import { defineRoutes } from "./route";
 
-export const patient = z.object({
+const patientRecord = z.object({
   id,
   practiceId: id,
   userId: id.nullable(),
@@ -25,6 +26,15 @@ export const patient = z.object({
   /** When the record will be erased, after the patient asked for that. */
   erasureAt: instant.nullable(),
 });
+export type PatientRecord = z.infer<typeof patientRecord>;
+
+export const patient = patientRecord.extend({
+  ...adherenceSummary.shape,
+  unreadMessages: z.int().describe("From the patient"),
+  waitingVideos: z.int().describe("Awaiting review"),
+  nextAppointmentAt: instant.nullable().describe("The start of the next scheduled appointment"),
+  hasAppointmentToday: z.boolean().describe("Scheduled or completed, on today's date in the practice's zone"),
+});
 export type Patient = z.infer<typeof patient>;
 
 export const patientFields = z.object({
@@ -39,6 +49,16 @@ export const patientFields = z.object({
   diagnosisNote: text(5000).optional(),
   insuranceNote: optionalText(2000),
 });
+export type PatientFields = z.infer<typeof patientFields>;
+
+const storedRow = z.record(z.string(), z.unknown());
+
+const patientExport = z.object({
+  exportedAt: instant,
+  patient: storedRow,
+  records: z.record(z.string(), z.array(storedRow)).describe("Rows by kind, such as `plans` or `messages`"),
+});
+export type PatientExport = z.infer<typeof patientExport>;
 
 export const patientRoutes = defineRoutes({
   "GET /patients": {
@@ -68,5 +88,28 @@ export const patientRoutes = defineRoutes({
     summary: "Make a new invite code, ending the old one",
     access: "therapist",
     response: patient,
+  },
+  "POST /patients/:id/unlink": {
+    summary: "Take the record away from the account that joined, and make a new invite code",
+    access: "therapist",
+    body: z.object({
+      samePerson: z.boolean().describe("If false, what that account logged, wrote and uploaded is removed"),
+    }),
+    response: patient,
+  },
+  "POST /patients/:id/archive": {
+    summary: "Archive a patient: plans end, coming appointments are cancelled, and the code dies",
+    access: "therapist",
+    response: patient,
+  },
+  "POST /patients/:id/restore": {
+    summary: "Bring a patient back from the archive. No plan is revived",
+    access: "therapist",
+    response: patient,
+  },
+  "GET /patients/:id/export": {
+    summary: "Everything that is stored about one patient",
+    access: "therapist",
+    response: patientExport,
   },
 });

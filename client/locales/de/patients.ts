@@ -1,3 +1,11 @@
-import type en from "../en/patients";
-
-export default {} satisfies typeof en;
+export default {
+  one: "Patient",
+  record: "Patientenakte",
+  tabs: {
+    plans: "Pläne",
+    progress: "Verlauf",
+    videos: "Videos",
+    appointments: "Termine",
+    invoices: "Rechnungen",
+  },
+};

@@ -1,5 +1,9 @@
-import { Screen } from "@/components/Screen";
+import { PatientDetail } from "@/components/patients/PatientDetail";
+import type { ScreenProps } from "@/navigation/types";
 
-export default function PatientDetailScreen() {
-  return <Screen title="PatientDetail" />;
+export default function PatientDetailScreen({ route, navigation }: ScreenProps<"PatientDetail">) {
+  const { patientId, tab } = route.params;
+  return (
+    <PatientDetail patientId={patientId} tab={tab} onTabChange={(tab) => navigation.setParams({ tab })} />
+  );
 }

@@ -1,0 +1,1 @@
+export const AppointmentsTab = (_: { patientId: string }) => null;

@@ -1,0 +1,1 @@
+export const PlansTab = (_: { patientId: string }) => null;

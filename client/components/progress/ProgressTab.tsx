@@ -1,0 +1,1 @@
+export const ProgressTab = (_: { patientId: string }) => null;

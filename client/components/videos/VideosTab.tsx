@@ -1,0 +1,1 @@
+export const VideosTab = (_: { patientId: string }) => null;
