@@ -5,6 +5,8 @@ export const limits = {
   videoSeconds: 60,
   imageBytes: 30_000_000,
   uploadChunkBytes: 1024 * 1024,
+  messageLength: 5000,
+  messagePage: 50,
   patientsPerPractice: 50_000,
   importBytes: 10_000_000,
   importRows: 20_000,

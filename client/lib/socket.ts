@@ -1,7 +1,7 @@
 import { io, type Socket } from "socket.io-client";
 import { create } from "zustand";
 
-import type { ServerEvents } from "@shared/api/events";
+import type { ClientEvents, ServerEvents } from "@shared/api/events";
 
 import { backoffMs } from "./backoff";
 import { isOnline, onConnectivityChange, probeServer, reportReachable } from "./connectivity";
@@ -9,7 +9,7 @@ import { getServerAddress } from "./serverAddress";
 import { currentUser, useSession } from "./session";
 import { accessTokenFor } from "./tokens";
 
-export type AppSocket = Socket<ServerEvents>;
+export type AppSocket = Socket<ServerEvents, ClientEvents>;
 
 /** Holds the socket while it is connected. */
 export const useLiveSocket = create<{ socket: AppSocket | null }>(() => ({ socket: null }));

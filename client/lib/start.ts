@@ -1,4 +1,5 @@
 import { refreshUser } from "./api";
+import { listenToChat } from "./chat";
 import { onConnectivityChange, probeServer, reportUnreachable } from "./connectivity";
 import { startCrashReports } from "./crashReports";
 import { keepAppOffline } from "./device/appShell";
@@ -21,6 +22,7 @@ const ignore = () => {};
 function listen(socket: AppSocket) {
   socket.on("changed", noteChange);
   socket.on("notification", receiveNotification);
+  listenToChat(socket);
   socket.on("connect", () => {
     catchUp();
     registerDevice().catch(ignore);

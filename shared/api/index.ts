@@ -3,6 +3,7 @@ import { accountRoutes } from "./accounts";
 import { completionRoutes } from "./completions";
 import { exerciseRoutes } from "./exercises";
 import { mediaRoutes } from "./media";
+import { messageRoutes } from "./messages";
 import { notificationRoutes } from "./notifications";
 import { patientRoutes } from "./patients";
 import { planRoutes } from "./plans";
@@ -10,6 +11,7 @@ import { practiceRoutes } from "./practice";
 import { progressRoutes } from "./progress";
 import type { ParamNames } from "./route";
 import { systemRoutes } from "./system";
+import { videoRoutes } from "./videos";
 
 export const contract = {
   ...systemRoutes,
@@ -21,6 +23,8 @@ export const contract = {
   ...completionRoutes,
   ...progressRoutes,
   ...mediaRoutes,
+  ...messageRoutes,
+  ...videoRoutes,
   ...notificationRoutes,
 };
 

@@ -1,9 +1,11 @@
 import type { Me } from "@shared/api/accounts";
 
 import { ApiError, callRoute } from "../api";
+import { messageRoute, sendOverSocket } from "../chat";
 import { isOnline, onConnectivityChange } from "../connectivity";
 import { uploadFiles } from "../device/uploadFiles";
 import { updateUser, useSession } from "../session";
+import { liveSocket, useLiveSocket } from "../socket";
 import { sendUpload } from "../uploads";
 import { createLane } from "./lane";
 import { useOutbox } from "./store";
@@ -26,7 +28,7 @@ export function startLanes(afterSent: () => void) {
   const lanes = [
     createLane({
       name: "records",
-      carries: ({ route }) => route !== uploadRoute,
+      carries: ({ route }) => route !== uploadRoute && route !== messageRoute,
       isOpen: isOnline,
       send: sendRecord,
       afterSent,
@@ -41,9 +43,17 @@ export function startLanes(afterSent: () => void) {
         await uploadFiles.remove(recordId);
       },
     }),
+    createLane({
+      name: "chat",
+      carries: ({ route }) => route === messageRoute,
+      isOpen: () => isOnline() && liveSocket() !== null,
+      send: (write) => sendOverSocket(liveSocket(), write),
+      refusalsAllowed: 3,
+    }),
   ];
   const wakeAll = () => lanes.forEach((wake) => wake());
   useOutbox.subscribe(wakeAll);
   useSession.subscribe(wakeAll);
+  useLiveSocket.subscribe(wakeAll);
   onConnectivityChange(wakeAll);
 }

@@ -1,5 +1,19 @@
-import { Screen } from "@/components/Screen";
+import { useTranslation } from "react-i18next";
+
+import { ChatThread } from "@/components/chat/ChatThread";
+import { useMe } from "@/hooks/useAccount";
 
 export default function MyChatScreen() {
-  return <Screen title="MyChat" />;
+  const { t } = useTranslation();
+  const me = useMe();
+  if (!me?.patient || !me.practice) return null;
+  return (
+    <ChatThread
+      key={me.patient.id}
+      patientId={me.patient.id}
+      title={me.practice.therapistName}
+      facts={me.practice.name}
+      emptyHint={t("chat.emptyForPatient")}
+    />
+  );
 }

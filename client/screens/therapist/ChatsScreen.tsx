@@ -1,5 +1,64 @@
-import { Screen } from "@/components/Screen";
+import { useTranslation } from "react-i18next";
 
-export default function ChatsScreen() {
-  return <Screen title="Chats" />;
+import { Badge } from "@/components/Badge";
+import { EmptyState } from "@/components/EmptyState";
+import { List } from "@/components/List";
+import { ListCard } from "@/components/ListCard";
+import { QueryState } from "@/components/QueryState";
+import { Screen } from "@/components/Screen";
+import { Text } from "@/components/Text";
+import { useChats, useUnreadMessageCount } from "@/hooks/useChat";
+import { useMoments } from "@/hooks/useMoments";
+import { openTab } from "@/navigation/navigationRef";
+import type { ScreenProps } from "@/navigation/types";
+import type { Chat } from "@shared/api/messages";
+
+function ChatCard({ chat, onPress }: { chat: Chat; onPress: () => void }) {
+  const { t } = useTranslation();
+  const moments = useMoments();
+  const { senderRole, text, mediaType, sentAt } = chat.lastMessage;
+  const content = text ?? t(`chat.${mediaType ?? "image"}`);
+  return (
+    <ListCard
+      title={chat.patientName}
+      facts={[moments.dayAndTime(sentAt), chat.unread > 0 && t("chat.unread", { count: chat.unread })]}
+      edge={chat.unread > 0 ? "accent" : "divider"}
+      trailing={<Badge count={chat.unread} />}
+      onPress={onPress}
+    >
+      <Text variant="row" color={chat.unread > 0 ? "text" : "secondary"} numberOfLines={1}>
+        {senderRole === "therapist" ? `${t("chat.you")}: ${content}` : content}
+      </Text>
+    </ListCard>
+  );
+}
+
+export default function ChatsScreen({ navigation }: ScreenProps<"Chats">) {
+  const { t } = useTranslation();
+  const query = useChats();
+  const unread = useUnreadMessageCount();
+  return (
+    <Screen title={t("common.nav.Chats")} facts={[unread > 0 && t("chat.unread", { count: unread })]} scroll={false}>
+      <QueryState query={query}>
+        {(chats) => (
+          <List
+            data={chats}
+            keyExtractor={({ patientId }) => patientId}
+            onRefresh={query.refetch}
+            renderItem={({ item }) => (
+              <ChatCard chat={item} onPress={() => navigation.navigate("Chat", { patientId: item.patientId })} />
+            )}
+            ListEmptyComponent={
+              <EmptyState
+                icon="message-circle"
+                title={t("chat.noChats")}
+                message={t("chat.noChatsHint")}
+                action={{ label: t("chat.choosePatient"), onPress: () => openTab("Patients") }}
+              />
+            }
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
 }
