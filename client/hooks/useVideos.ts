@@ -1,5 +1,5 @@
 import { patchById, upsertById } from "@/lib/lists";
-import { uploadedPath, uploadIdOf } from "@/lib/mediaPaths";
+import { uploadedPath } from "@/lib/mediaPaths";
 import { submitWrite, type WriteTo } from "@/lib/outbox";
 import type { PickedMedia } from "@/lib/pickedMedia";
 import { defineQuery, useApiQuery } from "@/lib/queries";
@@ -66,10 +66,9 @@ export function useWaitingVideos() {
 
 export const useVideo = (id: string) => useApiQuery(videoQuery, { params: { id } });
 
-/** Resolves with the video's id once it is queued. */
-export async function submitVideo(video: PickedMedia, planItemId: string, exerciseTitle?: string) {
-  return uploadIdOf(await queueUpload(video, { planItemId, label: exerciseTitle }));
-}
+/** Resolves with the video's path once it is queued. */
+export const submitVideo = (video: PickedMedia, planItemId: string, exerciseTitle: string) =>
+  queueUpload(video, { planItemId, label: exerciseTitle });
 
 export const reviewVideo = ({ id, patientName }: VideoSubmission, body: ReviewInput) =>
   submitWrite("POST /videos/:id/review", { params: { id }, body }, { label: patientName, replaceFailed: true });

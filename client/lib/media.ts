@@ -1,8 +1,9 @@
 import { useEffect, useState } from "react";
 
-import { useIsOnline } from "./connectivity";
+import { isOnline, useIsOnline } from "./connectivity";
 import { keptMedia } from "./device/keptMedia";
 import { uploadFiles } from "./device/uploadFiles";
+import { catchUp } from "./invalidation";
 import { uploadIdOf } from "./mediaPaths";
 import { useOutbox } from "./outbox/store";
 import { uploadRoute } from "./outbox/write";
@@ -39,6 +40,16 @@ export function useMediaUri(path: string | null | undefined) {
     ? path
     : (upload?.result as { mediaPath?: string } | undefined)?.mediaPath;
   return keptMedia.uri(path) ?? mediaUrl(signed ?? path);
+}
+
+const renewalPauseMs = 60_000;
+let renewedAt = 0;
+
+/** Call when a file does not load. Its signature may have run out, and a refetch brings a new one. */
+export function renewSignature(path: string | null | undefined) {
+  if (!path || !uploadIdOf(path) || !isOnline() || Date.now() - renewedAt < renewalPauseMs) return;
+  renewedAt = Date.now();
+  catchUp();
 }
 
 /** Keeps these files on the device, so that they show without a connection. */

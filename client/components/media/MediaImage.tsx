@@ -2,7 +2,7 @@ import { Image, type ImageProps } from "expo-image";
 import { useState } from "react";
 
 import { useIsOnline } from "@/lib/connectivity";
-import { useMediaUri } from "@/lib/media";
+import { renewSignature, useMediaUri } from "@/lib/media";
 import { unsignedPath } from "@/lib/mediaPaths";
 
 interface MediaImageProps extends Omit<ImageProps, "source"> {
@@ -25,6 +25,7 @@ export function MediaImage({ path, accessibilityLabel = "", onError, ...rest }: 
       accessibilityLabel={accessibilityLabel}
       onError={(event) => {
         setFailedUri(uri);
+        renewSignature(path);
         onError?.(event);
       }}
       {...rest}

@@ -1,6 +1,6 @@
 import { useEvent } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
@@ -10,7 +10,7 @@ import { Stack } from "@/components/Stack";
 import { radius } from "@/constants/theme";
 import { useIsOnline } from "@/lib/connectivity";
 import { showsNoPicture } from "@/lib/device/videoPicture";
-import { useMediaUri } from "@/lib/media";
+import { renewSignature, useMediaUri } from "@/lib/media";
 import { unsignedPath } from "@/lib/mediaPaths";
 
 interface MediaVideoProps {
@@ -22,12 +22,13 @@ interface MediaVideoProps {
 }
 
 function Player({
+  path,
   uri,
   loop = false,
   autoPlay,
   style,
   onRetry,
-}: Omit<MediaVideoProps, "path"> & { uri: string; onRetry: () => void }) {
+}: MediaVideoProps & { uri: string; onRetry: () => void }) {
   const { t } = useTranslation();
   const online = useIsOnline();
   // A new signature on the same file must not restart what is playing.
@@ -43,6 +44,13 @@ function Player({
   useEffect(() => {
     if (isReady && (loop || autoPlay)) player.play();
   }, [isReady, loop, autoPlay, player]);
+
+  const retry = useEffectEvent(onRetry);
+  useEffect(() => {
+    if (status !== "error") return;
+    if (uri === source) renewSignature(path);
+    else retry();
+  }, [status, uri, source, path]);
 
   const cannotPlay = status === "error" || (isReady && showsNoPicture(frame));
   return (
@@ -76,7 +84,7 @@ export function MediaVideo({ path, ...rest }: MediaVideoProps) {
   const [tries, setTries] = useState(0);
   if (!uri) return <View style={[styles.frame, rest.style]} />;
   return (
-    <Player key={`${unsignedPath(uri)} ${tries}`} uri={uri} onRetry={() => setTries(tries + 1)} {...rest} />
+    <Player key={`${unsignedPath(uri)} ${tries}`} path={path} uri={uri} onRetry={() => setTries(tries + 1)} {...rest} />
   );
 }
 
