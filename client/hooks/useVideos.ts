@@ -50,7 +50,8 @@ const videosQuery = defineQuery("GET /videos", {
 
 const videoQuery = defineQuery("GET /videos/:id", {
   pending: {
-    "POST /videos/:id/review": (video, write) => (write.params.id === video.id ? reviewed(video, write) : video),
+    "POST /videos/:id/review": (video, write) =>
+      write.params.id === video.id ? reviewed(video, write) : video,
   },
 });
 
@@ -71,4 +72,8 @@ export const submitVideo = (video: PickedMedia, planItemId: string, exerciseTitl
   queueUpload(video, { planItemId, label: exerciseTitle });
 
 export const reviewVideo = ({ id, patientName }: VideoSubmission, body: ReviewInput) =>
-  submitWrite("POST /videos/:id/review", { params: { id }, body }, { label: patientName, replaceFailed: true });
+  submitWrite(
+    "POST /videos/:id/review",
+    { params: { id }, body },
+    { label: patientName, replaceFailed: true },
+  );

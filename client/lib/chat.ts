@@ -60,19 +60,26 @@ export const messagesQuery = defineQuery("GET /messages", {
     },
     "POST /messages/read": (messages, { body, createdAt }, { query }) =>
       body.patientId === query?.patientId
-        ? markedRead(messages, { readerRole: currentUser()?.role ?? "patient", upTo: body.upTo, readAt: createdAt })
+        ? markedRead(messages, {
+            readerRole: currentUser()?.role ?? "patient",
+            upTo: body.upTo,
+            readAt: createdAt,
+          })
         : messages,
   },
 });
 
 export function listenToChat(socket: Pick<AppSocket, "on">) {
   const apply = (patientId: string, change: (messages: Message[]) => Message[]) => {
-    if (!messagesQuery.update(threadInput(patientId), change)) noteChange({ routes: ["GET /messages"], patientId });
+    if (!messagesQuery.update(threadInput(patientId), change))
+      noteChange({ routes: ["GET /messages"], patientId });
   };
   socket.on("message:new", (message) =>
     apply(message.patientId, (messages) => mergeMessages(messages, [message]).slice(-limits.messagePage)),
   );
-  socket.on("message:read", ({ patientId, ...mark }) => apply(patientId, (messages) => markedRead(messages, mark)));
+  socket.on("message:read", ({ patientId, ...mark }) =>
+    apply(patientId, (messages) => markedRead(messages, mark)),
+  );
 }
 
 const ackTimeoutMs = 10_000;

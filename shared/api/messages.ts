@@ -48,7 +48,10 @@ export const messageRoutes = defineRoutes({
   "GET /messages": {
     summary: "A thread's last 50 messages, or the 50 before a position, oldest first",
     access: "member",
-    query: z.object({ patientId: thread, before: z.coerce.number().int().min(1).max(2_000_000_000).optional() }),
+    query: z.object({
+      patientId: thread,
+      before: z.coerce.number().int().min(1).max(2_000_000_000).optional(),
+    }),
     response: z.array(message),
   },
   "POST /messages": {

@@ -23,7 +23,10 @@ export const videoSubmission = z.object({
 });
 export type VideoSubmission = z.infer<typeof videoSubmission>;
 
-export const reviewInput = z.object({ rating: z.int().min(1).max(5), feedback: text(limits.messageLength).optional() });
+export const reviewInput = z.object({
+  rating: z.int().min(1).max(5),
+  feedback: text(limits.messageLength).optional(),
+});
 export type ReviewInput = z.input<typeof reviewInput>;
 
 export const videoRoutes = defineRoutes({

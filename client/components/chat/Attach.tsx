@@ -54,7 +54,12 @@ export function Attach({ patientId, onSend }: { patientId: string; onSend: () =>
                 label={t("media.choose.any")}
                 onPress={() => void pickMedia("any").then((picked) => picked && go(picked), showProblem)}
               />
-              <Button variant="secondary" icon="video" label={t("videos.record")} onPress={() => go("record")} />
+              <Button
+                variant="secondary"
+                icon="video"
+                label={t("videos.record")}
+                onPress={() => go("record")}
+              />
             </>
           )}
           {step === "record" && (
@@ -64,10 +69,20 @@ export function Attach({ patientId, onSend }: { patientId: string; onSend: () =>
           )}
           {media?.mediaType === "video" && <MediaVideo path={media.uri} />}
           {media?.mediaType === "image" && (
-            <MediaImage path={media.uri} contentFit="contain" accessibilityLabel={t("chat.image")} style={styles.picture} />
+            <MediaImage
+              path={media.uri}
+              contentFit="contain"
+              accessibilityLabel={t("chat.image")}
+              style={styles.picture}
+            />
           )}
           {media && (
-            <Button icon="send" label={t(`chat.sendMedia.${media.mediaType}`)} loading={isSending} onPress={() => void send()} />
+            <Button
+              icon="send"
+              label={t(`chat.sendMedia.${media.mediaType}`)}
+              loading={isSending}
+              onPress={() => void send()}
+            />
           )}
         </Sheet>
       )}
@@ -75,4 +90,7 @@ export function Attach({ patientId, onSend }: { patientId: string; onSend: () =>
   );
 }
 
-const styles = StyleSheet.create({ camera: { minHeight: 420 }, picture: { width: "100%", aspectRatio: 4 / 3 } });
+const styles = StyleSheet.create({
+  camera: { minHeight: 420 },
+  picture: { width: "100%", aspectRatio: 4 / 3 },
+});

@@ -31,7 +31,11 @@ interface ChatThreadProps extends HeaderProps {
   closedNote?: string;
 }
 
-const keepEndInView = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2, animateAutoScrollToBottom: false };
+const keepEndInView = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
 
 /** A whole chat screen. Give it `patientId` as its key. */
 export function ChatThread({ patientId, emptyHint, closedNote, ...header }: ChatThreadProps) {
@@ -44,7 +48,8 @@ export function ChatThread({ patientId, emptyHint, closedNote, ...header }: Chat
   useMarkRead(["message"], { patientId });
 
   // Older pages are not told of receipts, but reading one message means having read those before it.
-  const readUpTo = messages?.findLast(({ senderRole, readAt }) => senderRole === role && readAt)?.position ?? 0;
+  const readUpTo =
+    messages?.findLast(({ senderRole, readAt }) => senderRole === role && readAt)?.position ?? 0;
   const showEnd = () => requestAnimationFrame(() => list.current?.scrollToEnd({ animated: false }));
   const footer = closedNote ? (
     <Text color="secondary" center>
@@ -104,7 +109,12 @@ export function ChatThread({ patientId, emptyHint, closedNote, ...header }: Chat
           {opened.type === "video" ? (
             <MediaVideo autoPlay path={opened.path} />
           ) : (
-            <MediaImage path={opened.path} contentFit="contain" accessibilityLabel={t("chat.image")} style={styles.picture} />
+            <MediaImage
+              path={opened.path}
+              contentFit="contain"
+              accessibilityLabel={t("chat.image")}
+              style={styles.picture}
+            />
           )}
         </Sheet>
       )}
@@ -112,4 +122,7 @@ export function ChatThread({ patientId, emptyHint, closedNote, ...header }: Chat
   );
 }
 
-const styles = StyleSheet.create({ messages: { paddingVertical: space.sm }, picture: { width: "100%", height: 480 } });
+const styles = StyleSheet.create({
+  messages: { paddingVertical: space.sm },
+  picture: { width: "100%", height: 480 },
+});

@@ -62,7 +62,14 @@ export function Composer({ patientId, onSend }: { patientId: string; onSend: () 
         onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
         style={[styles.input, Platform.OS === "web" && draft !== "" && { height: textHeight }]}
       />
-      <IconButton large variant="accent" icon="send" label={t("chat.send")} disabled={!draft.trim()} onPress={send} />
+      <IconButton
+        large
+        variant="accent"
+        icon="send"
+        label={t("chat.send")}
+        disabled={!draft.trim()}
+        onPress={send}
+      />
     </View>
   );
 }

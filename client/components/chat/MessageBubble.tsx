@@ -43,8 +43,14 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
           {moments.day(message.sentAt)}
         </Text>
       )}
-      <View role="group" aria-label={isOwn ? t("chat.you") : otherName} style={[styles.bubble, isOwn && styles.own]}>
-        {message.mediaPath && <MessageMedia path={message.mediaPath} type={message.mediaType} onOpen={onOpen} />}
+      <View
+        role="group"
+        aria-label={isOwn ? t("chat.you") : otherName}
+        style={[styles.bubble, isOwn && styles.own]}
+      >
+        {message.mediaPath && (
+          <MessageMedia path={message.mediaPath} type={message.mediaType} onOpen={onOpen} />
+        )}
         {message.text && <Text selectable>{message.text}</Text>}
         <View style={styles.facts}>
           <Text variant="detail" color="secondary">
@@ -52,7 +58,11 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
           </Text>
           {isOwn && (
             <>
-              <Icon name={stateIcons[state]} size={13} color={state === "read" ? "accentText" : "secondary"} />
+              <Icon
+                name={stateIcons[state]}
+                size={13}
+                color={state === "read" ? "accentText" : "secondary"}
+              />
               <Text variant="detail" color="secondary">
                 {t(`chat.state.${state}`)}
               </Text>

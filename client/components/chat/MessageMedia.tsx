@@ -29,7 +29,11 @@ export function MessageMedia({ path, type: knownType, onOpen }: MessageMediaProp
   const type = knownType ?? (upload?.contentType.startsWith("video") ? "video" : "image");
   return (
     <>
-      <Touchable aria-label={t(`chat.open.${type}`)} onPress={() => onOpen({ path, type })} style={styles.tile}>
+      <Touchable
+        aria-label={t(`chat.open.${type}`)}
+        onPress={() => onOpen({ path, type })}
+        style={styles.tile}
+      >
         {type === "image" ? (
           <MediaImage path={path} contentFit="cover" style={styles.picture} />
         ) : (

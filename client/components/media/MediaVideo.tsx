@@ -84,7 +84,13 @@ export function MediaVideo({ path, ...rest }: MediaVideoProps) {
   const [tries, setTries] = useState(0);
   if (!uri) return <View style={[styles.frame, rest.style]} />;
   return (
-    <Player key={`${unsignedPath(uri)} ${tries}`} path={path} uri={uri} onRetry={() => setTries(tries + 1)} {...rest} />
+    <Player
+      key={`${unsignedPath(uri)} ${tries}`}
+      path={path}
+      uri={uri}
+      onRetry={() => setTries(tries + 1)}
+      {...rest}
+    />
   );
 }
 

@@ -25,7 +25,13 @@ function recordFrom(recorder: MediaRecorder) {
       const contentType = parts[0]?.type.split(";")[0] || "video/mp4";
       const video = new Blob(parts, { type: contentType });
       const durationSec = (performance.now() - startedAt) / 1000;
-      resolve({ uri: URL.createObjectURL(video), mediaType: "video", contentType, size: video.size, durationSec });
+      resolve({
+        uri: URL.createObjectURL(video),
+        mediaType: "video",
+        contentType,
+        size: video.size,
+        durationSec,
+      });
     };
     recorder.start();
   });
@@ -40,7 +46,10 @@ export function Camera({ facing, onReady, onProblem, ref }: CameraProps) {
     let isOpen = true;
     const facingMode = facing === "front" ? "user" : "environment";
     const opening = (async () =>
-      navigator.mediaDevices.getUserMedia({ audio: true, video: { facingMode, width: 1280, height: 720 } }))();
+      navigator.mediaDevices.getUserMedia({
+        audio: true,
+        video: { facingMode, width: 1280, height: 720 },
+      }))();
     opening.then(
       (stream) => isOpen && preview.current && (preview.current.srcObject = stream),
       (error: Error) => isOpen && report(error.name === "NotAllowedError" ? "denied" : "unavailable"),

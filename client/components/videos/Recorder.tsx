@@ -52,13 +52,22 @@ export function Recorder({ onRecorded, onProblem }: RecorderProps) {
       </View>
       <ProgressBar value={seconds / limits.videoSeconds} color="error" height={4} />
       <Text variant="label" center>
-        {t("videos.recorded", { seconds: Math.min(seconds, limits.videoSeconds), limit: limits.videoSeconds })}
+        {t("videos.recorded", {
+          seconds: Math.min(seconds, limits.videoSeconds),
+          limit: limits.videoSeconds,
+        })}
       </Text>
       {state === "recording" ? (
         <Button icon="square" label={t("videos.stop")} onPress={() => camera.current?.stop()} />
       ) : (
         <Stack row>
-          <Button icon="video" label={t("videos.start")} disabled={state === "opening"} onPress={record} style={styles.main} />
+          <Button
+            icon="video"
+            label={t("videos.start")}
+            disabled={state === "opening"}
+            onPress={record}
+            style={styles.main}
+          />
           <IconButton
             large
             variant="filled"
@@ -74,6 +83,12 @@ export function Recorder({ onRecorded, onProblem }: RecorderProps) {
 
 const styles = StyleSheet.create({
   recorder: { paddingBottom: space.xs },
-  preview: { flex: 1, minHeight: 200, borderRadius: radius.card, overflow: "hidden", backgroundColor: "black" },
+  preview: {
+    flex: 1,
+    minHeight: 200,
+    borderRadius: radius.card,
+    overflow: "hidden",
+    backgroundColor: "black",
+  },
   main: { flex: 1 },
 });

@@ -33,7 +33,10 @@ export function VideoCapture({ onVideo, recording }: VideoCaptureProps) {
 
   if (step === "record") return <Recorder onRecorded={onVideo} onProblem={setStep} />;
 
-  const record = { label: t(step === "choose" ? "videos.record" : "common.retry"), onPress: () => setStep("record") };
+  const record = {
+    label: t(step === "choose" ? "videos.record" : "common.retry"),
+    onPress: () => setStep("record"),
+  };
   const choose = { label: t("media.choose.video"), icon: "film" as const, onPress: pick };
   const hint = step === "denied" && !openCameraSettings ? "deniedInBrowser" : step;
   return (
@@ -46,7 +49,12 @@ export function VideoCapture({ onVideo, recording }: VideoCaptureProps) {
         action={step === "choose" ? { ...record, icon: "video" } : choose}
       >
         {step === "denied" && openCameraSettings && (
-          <Button variant="secondary" icon="settings" label={t("videos.openSettings")} onPress={openCameraSettings} />
+          <Button
+            variant="secondary"
+            icon="settings"
+            label={t("videos.openSettings")}
+            onPress={openCameraSettings}
+          />
         )}
         <Button variant="secondary" {...(step === "choose" ? choose : record)} />
       </EmptyState>

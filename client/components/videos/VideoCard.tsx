@@ -8,10 +8,15 @@ import { SyncStatus } from "@/components/sync/SyncStatus";
 import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
 import { useMoments } from "@/hooks/useMoments";
-import { useVideoTitle } from "@/hooks/useVideos";
+import { useVideoTitle } from "@/hooks/useVideoTitle";
 import type { VideoSubmission } from "@shared/api/videos";
 
-const tones = { uploading: "neutral", awaiting_review: "accent", reviewed: "success", failed: "error" } as const;
+const tones = {
+  uploading: "neutral",
+  awaiting_review: "accent",
+  reviewed: "success",
+  failed: "error",
+} as const;
 
 interface VideoCardProps {
   video: VideoSubmission;
@@ -32,11 +37,17 @@ export function VideoCard({ video, showPatient, onPress }: VideoCardProps) {
         facts={[showPatient && title, moments.dayAndTime(video.createdAt), length]}
         leading={<IconTile icon={video.storagePath ? "play" : "video"} />}
         onPress={video.storagePath ? onPress : undefined}
-        footer={video.status === "uploading" && video.storagePath ? <UploadProgress path={video.storagePath} /> : undefined}
+        footer={
+          video.status === "uploading" && video.storagePath ? (
+            <UploadProgress path={video.storagePath} />
+          ) : undefined
+        }
       >
         <Stack row wrap gap="xs">
           <Tag label={t(`videos.status.${video.status}`)} tone={tones[video.status]} />
-          {video.rating !== null && <Tag icon="star" tone="accent" label={t("videos.outOfFive", { rating: video.rating })} />}
+          {video.rating !== null && (
+            <Tag icon="star" tone="accent" label={t("videos.outOfFive", { rating: video.rating })} />
+          )}
         </Stack>
         {video.feedback && <Text numberOfLines={showPatient ? 1 : undefined}>{video.feedback}</Text>}
       </ListCard>

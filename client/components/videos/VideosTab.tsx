@@ -1,32 +1,50 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
-import { List } from "@/components/List";
 import { QueryState } from "@/components/QueryState";
+import { Stack } from "@/components/Stack";
 import { useVideos } from "@/hooks/useVideos";
 
 import { VideoCard } from "./VideoCard";
 
-/** One patient's videos, for their therapist. It scrolls itself. */
+const videosPerTap = 20;
+
+/** One patient's videos, for their therapist. */
 export function VideosTab({ patientId }: { patientId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useVideos({ patientId });
+  const [shown, setShown] = useState(videosPerTap);
   return (
     <QueryState query={query}>
       {(videos) => (
-        <List
-          data={videos}
-          keyExtractor={({ id }) => id}
-          onRefresh={query.refetch}
-          renderItem={({ item }) => (
-            <VideoCard video={item} onPress={() => navigation.navigate("VideoReview", { videoId: item.id })} />
+        <Stack>
+          {videos.slice(0, shown).map((video) => (
+            <VideoCard
+              key={video.id}
+              video={video}
+              onPress={() => navigation.navigate("VideoReview", { videoId: video.id })}
+            />
+          ))}
+          {videos.length > shown && (
+            <Button
+              compact
+              variant="plain"
+              label={t("common.showMore")}
+              onPress={() => setShown(shown + videosPerTap)}
+            />
           )}
-          ListEmptyComponent={
-            <EmptyState icon="video" title={t(query.isUnknown ? "videos.notLoaded" : "videos.none")} message={t("videos.noneHint")} />
-          }
-        />
+          {videos.length === 0 && (
+            <EmptyState
+              icon="video"
+              title={t(query.isUnknown ? "videos.notLoaded" : "videos.none")}
+              message={t("videos.noneHint")}
+            />
+          )}
+        </Stack>
       )}
     </QueryState>
   );

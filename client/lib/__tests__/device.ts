@@ -74,7 +74,8 @@ function mockDevice(device, run) {
     "@/lib/device/uploadFiles": {
       uploadFiles: alive({
         keep: (id, uri) => uploads.set(id, device.library.get(uri)).get(id).length,
-        read: (id, from, length) => uploads.has(id) && new Uint8Array(uploads.get(id).subarray(from, from + length)),
+        read: (id, from, length) =>
+          uploads.has(id) && new Uint8Array(uploads.get(id).subarray(from, from + length)),
         remove: (id) => uploads.delete(id),
       }),
     },

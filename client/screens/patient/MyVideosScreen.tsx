@@ -10,7 +10,8 @@ import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { VideoCard } from "@/components/videos/VideoCard";
 import { useMarkRead } from "@/hooks/useNotifications";
-import { useVideos, useVideoTitle } from "@/hooks/useVideos";
+import { useVideos } from "@/hooks/useVideos";
+import { useVideoTitle } from "@/hooks/useVideoTitle";
 import { openTab } from "@/navigation/navigationRef";
 import type { VideoSubmission } from "@shared/api/videos";
 

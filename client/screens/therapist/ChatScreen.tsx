@@ -18,7 +18,11 @@ export default function ChatScreen({ route, navigation }: ScreenProps<"Chat">) {
       emptyHint={t("chat.emptyForTherapist")}
       closedNote={patient?.status === "archived" ? t("errors.patient_archived") : undefined}
       actions={
-        <IconButton icon="user" label={t("chat.openPatient")} onPress={() => navigation.navigate("PatientDetail", { patientId })} />
+        <IconButton
+          icon="user"
+          label={t("chat.openPatient")}
+          onPress={() => navigation.navigate("PatientDetail", { patientId })}
+        />
       }
     />
   );

@@ -38,7 +38,11 @@ export default function ChatsScreen({ navigation }: ScreenProps<"Chats">) {
   const query = useChats();
   const unread = useUnreadMessageCount();
   return (
-    <Screen title={t("common.nav.Chats")} facts={[unread > 0 && t("chat.unread", { count: unread })]} scroll={false}>
+    <Screen
+      title={t("common.nav.Chats")}
+      facts={[unread > 0 && t("chat.unread", { count: unread })]}
+      scroll={false}
+    >
       <QueryState query={query}>
         {(chats) => (
           <List
@@ -46,7 +50,10 @@ export default function ChatsScreen({ navigation }: ScreenProps<"Chats">) {
             keyExtractor={({ patientId }) => patientId}
             onRefresh={query.refetch}
             renderItem={({ item }) => (
-              <ChatCard chat={item} onPress={() => navigation.navigate("Chat", { patientId: item.patientId })} />
+              <ChatCard
+                chat={item}
+                onPress={() => navigation.navigate("Chat", { patientId: item.patientId })}
+              />
             )}
             ListEmptyComponent={
               <EmptyState

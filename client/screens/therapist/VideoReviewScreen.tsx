@@ -13,21 +13,25 @@ import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
 import { RatingField } from "@/components/videos/RatingField";
 import { useIsWide } from "@/hooks/useIsWide";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useMoments } from "@/hooks/useMoments";
 import { useMarkRead } from "@/hooks/useNotifications";
-import { reviewVideo, useVideo, useVideoTitle } from "@/hooks/useVideos";
+import { reviewVideo, useVideo } from "@/hooks/useVideos";
+import { useVideoTitle } from "@/hooks/useVideoTitle";
 import { errorText } from "@/lib/errorText";
 import { toast } from "@/lib/overlays";
 import { createUserStore } from "@/lib/userStore";
 import type { ScreenProps } from "@/navigation/types";
 import type { ReviewInput, VideoSubmission } from "@shared/api/videos";
 import { limits } from "@shared/limits";
+import { doseText } from "@shared/plans/doseText";
 
 const useDrafts = createUserStore<Record<string, Partial<ReviewInput> | undefined>>("reviewDrafts", {});
 
 function Review({ video, onSaved }: { video: VideoSubmission; onSaved: () => void }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const language = useLanguage();
   const moments = useMoments();
   const title = useVideoTitle(video);
   const draft = useDrafts((drafts) => drafts[video.id]);
@@ -54,18 +58,26 @@ function Review({ video, onSaved }: { video: VideoSubmission; onSaved: () => voi
       title={video.patientName}
       facts={[moments.dayAndTime(video.createdAt), t(`videos.status.${video.status}`)]}
       width={isWide ? "full" : "readable"}
-      footer={isWide ? undefined : <Button label={t("videos.sendFeedback")} loading={state === "saving"} onPress={() => void save()} />}
+      footer={
+        isWide ? undefined : (
+          <Button label={t("videos.sendFeedback")} loading={state === "saving"} onPress={() => void save()} />
+        )
+      }
     >
       <Stack row={isWide} gap="lg" style={isWide && styles.columns}>
         <Stack grow={isWide}>
-          {video.storagePath ? <MediaVideo path={video.storagePath} style={styles.video} /> : <Notice message={t("videos.notArrived")} />}
+          {video.storagePath ? (
+            <MediaVideo path={video.storagePath} style={styles.video} />
+          ) : (
+            <Notice message={t("videos.notArrived")} />
+          )}
         </Stack>
         <Stack gap="lg" style={isWide && styles.form}>
           <Stack gap="xs">
             <Text variant="section" heading={2}>
               {title}
             </Text>
-            {video.dose && <Text color="secondary">{doseText(video.dose)}</Text>}
+            {video.dose && <Text color="secondary">{doseText(video.dose, language)}</Text>}
             {video.dose?.note && <Text color="secondary">{video.dose.note}</Text>}
           </Stack>
           <RatingField
@@ -81,7 +93,13 @@ function Review({ video, onSaved }: { video: VideoSubmission; onSaved: () => voi
             onChangeText={(text) => edit({ feedback: text })}
           />
           <SyncStatus recordId={video.id} />
-          {isWide && <Button label={t("videos.sendFeedback")} loading={state === "saving"} onPress={() => void save()} />}
+          {isWide && (
+            <Button
+              label={t("videos.sendFeedback")}
+              loading={state === "saving"}
+              onPress={() => void save()}
+            />
+          )}
         </Stack>
       </Stack>
     </Screen>

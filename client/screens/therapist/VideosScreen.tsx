@@ -45,7 +45,11 @@ export default function VideosScreen({ navigation }: ScreenProps<"Videos">) {
             keyExtractor={({ id }) => id}
             onRefresh={query.refetch}
             renderItem={({ item }) => (
-              <VideoCard showPatient video={item} onPress={() => navigation.navigate("VideoReview", { videoId: item.id })} />
+              <VideoCard
+                showPatient
+                video={item}
+                onPress={() => navigation.navigate("VideoReview", { videoId: item.id })}
+              />
             )}
             ListEmptyComponent={
               <EmptyState

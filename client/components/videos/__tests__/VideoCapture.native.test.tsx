@@ -35,7 +35,10 @@ test("records H.264 of at most a minute", async () => {
   fireEvent.press(await screen.findByRole("button", { name: "Start recording", disabled: false }));
   fireEvent.press(screen.getByRole("button", { name: "Stop recording" }));
   await waitFor(() => expect(onVideo).toHaveBeenCalled());
-  expect(onVideo.mock.lastCall[0]).toMatchObject({ uri: "file:///cache/clip.mov", contentType: "video/quicktime" });
+  expect(onVideo.mock.lastCall[0]).toMatchObject({
+    uri: "file:///cache/clip.mov",
+    contentType: "video/quicktime",
+  });
   expect(mockRecord).toHaveBeenCalledWith({ maxDuration: 60, codec: "avc1" });
 });
 

@@ -77,7 +77,9 @@ test("the refresh token stays in this device's keychain", async () => {
 
 test("a picked clip of 60,000 ms or 100 MB is accepted, and a longer or larger one refused", async () => {
   const pick = (clip) => {
-    Picker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: "file:///a.mp4", type: "video", ...clip }] });
+    Picker.launchImageLibraryAsync.mockResolvedValue({
+      assets: [{ uri: "file:///a.mp4", type: "video", ...clip }],
+    });
     return pickMedia("video");
   };
   expect(await pick({ duration: 60_000, fileSize: 100_000_000 })).toMatchObject({ durationSec: 60 });
