@@ -1,4 +1,5 @@
 import type { Plan, PlanChange } from "../api/plans";
+import type { PlanContent } from "./content";
 import { doseOf, isSameDose } from "./dose";
 
 /** What a save changed, for the history and to decide whether the patient is told. */
@@ -7,14 +8,19 @@ export function changesBetween(before: Plan | null, after: Plan): PlanChange[] {
   if (!before) return [{ kind: "created" }, ...activation];
 
   const wasEnded = after.closedOn !== null && before.closedOn === null;
-  const fields = (["name", "startDate", "endDate"] as const)
-    .filter((kind) => before[kind] !== after[kind] && !(wasEnded && kind === "endDate"))
-    .map((kind): PlanChange => ({ kind, before: before[kind], after: after[kind] }));
+  const edits = contentChanges(before, after).filter(({ kind }) => !(wasEnded && kind === "endDate"));
   const ending: PlanChange[] = wasEnded ? [{ kind: "ended" }] : [];
-  return [...fields, ...itemChanges(before, after), ...activation, ...ending];
+  return [...edits, ...activation, ...ending];
 }
 
-function itemChanges(before: Plan, after: Plan): PlanChange[] {
+export function contentChanges(before: PlanContent, after: PlanContent): PlanChange[] {
+  const fields = (["name", "startDate", "endDate"] as const)
+    .filter((kind) => before[kind] !== after[kind])
+    .map((kind): PlanChange => ({ kind, before: before[kind], after: after[kind] }));
+  return [...fields, ...itemChanges(before, after)];
+}
+
+function itemChanges(before: PlanContent, after: PlanContent): PlanChange[] {
   const earlier = new Map(before.items.map((item) => [item.id, item]));
   const keptIds = after.items.map((item) => item.id).filter((id) => earlier.has(id));
   const gone = new Map(earlier);
