@@ -90,6 +90,11 @@ export const planItemInput = doseInput.safeExtend({
 });
 export type PlanItemInput = z.input<typeof planItemInput>;
 
+export function hasNoRepeatedId(items: readonly { id?: string }[]) {
+  const ids = items.flatMap((item) => item.id ?? []);
+  return new Set(ids).size === ids.length;
+}
+
 export const planInput = z
   .object({
     name: requiredText(planLimits.nameLength),
@@ -103,12 +108,7 @@ export const planInput = z
     path: ["endDate"],
     error: "beforeStart",
   })
-  .refine(
-    ({ items }) => {
-      const ids = items.flatMap((item) => item.id ?? []);
-      return new Set(ids).size === ids.length;
-    },
-    { path: ["items"], error: "repeatedId" },
+  .refine(({ items }) => hasNoRepeatedId(items), { path: ["items"], error: "repeatedId" },
   );
 export type PlanInput = z.input<typeof planInput>;
 

@@ -3,7 +3,7 @@ import { bodyRegions } from "../exercises/vocabulary";
 import { languages } from "../languages";
 import { planLimits } from "../plans/vocabulary";
 import { exerciseId, id, requiredText } from "./fields";
-import { dose, doseInput } from "./plans";
+import { dose, doseInput, hasNoRepeatedId } from "./plans";
 import { defineRoutes } from "./route";
 
 export const template = z.object({

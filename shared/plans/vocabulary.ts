@@ -12,6 +12,7 @@ export type SkipReason = (typeof skipReasons)[number];
 /** Upper bounds, for the editor's steppers and the server alike. */
 export const planLimits = {
   items: 100,
+  templates: 500,
   sets: 50,
   reps: 500,
   holdSeconds: 3600,
