@@ -65,3 +65,12 @@ export type StartingPosition = (typeof startingPositions)[number];
 
 export const exerciseLevels = ["gentle", "moderate", "demanding"] as const;
 export type ExerciseLevel = (typeof exerciseLevels)[number];
+
+export const exerciseLimits = {
+  titleLength: 120,
+  aliases: 30,
+  instructionsLength: 4000,
+  cueLength: 500,
+  queryLength: 200,
+  ownExercises: 5000,
+} as const;
