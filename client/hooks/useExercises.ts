@@ -71,6 +71,9 @@ export function useExerciseTitles() {
 /** Every exercise by its id, in a language that need not be the app's. */
 export const loadExercises = async (lang: Language) => mapById(await exercisesQuery.fetch(inputFor(lang)));
 
+export const peekExercise = (id: string, lang: Language) =>
+  exercisesQuery.peek(inputFor(lang))?.find((exercise) => exercise.id === id);
+
 /** The files that its thumbnail and demo need, for `useKeepOffline`. */
 export function offlinePathsOf(exercise: Exercise | undefined) {
   const path = exercise?.mediaPath;

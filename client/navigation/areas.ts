@@ -53,7 +53,6 @@ const areas = {
       "PatientImport",
       "PlanEditor",
       "PlanDetail",
-      "ExerciseForm",
       "Chat",
       "VideoReview",
       "AppointmentEditor",

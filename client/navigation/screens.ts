@@ -30,7 +30,6 @@ export const screens = {
     () => import("@/screens/therapist/PlanDetailScreen"),
   ),
   Templates: lazyScreen("templates", () => import("@/screens/therapist/TemplatesScreen")),
-  ExerciseForm: lazyScreen("exercise-form", () => import("@/screens/therapist/ExerciseFormScreen")),
   Chats: lazyScreen("chats", () => import("@/screens/therapist/ChatsScreen")),
   Chat: lazyScreen("chats/:patientId", () => import("@/screens/therapist/ChatScreen")),
   Videos: lazyScreen("videos", () => import("@/screens/therapist/VideosScreen")),

@@ -36,7 +36,6 @@ export type StackParams = {
   PlanEditor: { patientId: string; planId: string; templateId?: string; copyOf?: string; itemId?: string };
   PlanDetail: { patientId: string; planId: string };
   Templates: undefined;
-  ExerciseForm: { exerciseId?: string; copyOf?: string; title?: string } | undefined;
   Chats: undefined;
   Chat: { patientId: string };
   Videos: undefined;

@@ -1,5 +1,0 @@
-import { Screen } from "@/components/Screen";
-
-export default function ExerciseFormScreen() {
-  return <Screen title="ExerciseForm" />;
-}
