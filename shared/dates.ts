@@ -46,14 +46,10 @@ export function datesBetween(from: CalendarDate, to: CalendarDate): CalendarDate
 export const earlierOf = (a: CalendarDate, b: CalendarDate) => (a < b ? a : b);
 export const laterOf = (a: CalendarDate, b: CalendarDate) => (a > b ? a : b);
 
-interface ZoneClock {
-  format: Intl.DateTimeFormat;
-  lastMinute: number;
-  lastOffset: number;
-}
+const MOST_CACHED_DAYS = 5000;
 
-// A list asks about the same moment once per patient, and Intl is slow.
-const zoneClocks = new Map<string, ZoneClock>();
+// Intl is slow, and a list asks for a date or two per patient. So each zone remembers its offsets by day.
+const zoneClocks = new Map<string, { format: Intl.DateTimeFormat; offsetsByDay: Map<number, number> }>();
 
 function clockOf(timeZone: string) {
   const key = timeZone.toLowerCase();
@@ -69,24 +65,32 @@ function clockOf(timeZone: string) {
       hour: "numeric",
       minute: "numeric",
     });
-    clock = { format, lastMinute: NaN, lastOffset: 0 };
+    clock = { format, offsetsByDay: new Map() };
     zoneClocks.set(key, clock);
   }
   return clock;
 }
 
+function readOffset(format: Intl.DateTimeFormat, time: number) {
+  const wholeMinute = Math.floor(time / MINUTE) * MINUTE;
+  const fields = format.format(wholeMinute).match(/\d+/g) ?? [];
+  const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = fields.map(Number);
+  // Engines write the hour after midnight as 24.
+  return Date.UTC(year, month - 1, day, hour % 24, minute) - wholeMinute;
+}
+
 /** Milliseconds by which the zone's clocks are ahead of UTC. */
 function offsetAt(time: number, timeZone: string) {
-  const clock = clockOf(timeZone);
-  const wholeMinute = Math.floor(time / MINUTE) * MINUTE;
-  if (clock.lastMinute !== wholeMinute) {
-    const fields = clock.format.format(wholeMinute).match(/\d+/g) ?? [];
-    const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = fields.map(Number);
-    // Engines write the hour after midnight as 24.
-    clock.lastOffset = Date.UTC(year, month - 1, day, hour % 24, minute) - wholeMinute;
-    clock.lastMinute = wholeMinute;
-  }
-  return clock.lastOffset;
+  const { format, offsetsByDay } = clockOf(timeZone);
+  if (offsetsByDay.size > MOST_CACHED_DAYS) offsetsByDay.clear();
+  const atStartOf = (day: number) => {
+    const offset = offsetsByDay.get(day) ?? readOffset(format, day * DAY);
+    offsetsByDay.set(day, offset);
+    return offset;
+  };
+  const day = Math.floor(time / DAY);
+  const offset = atStartOf(day);
+  return offset === atStartOf(day + 1) ? offset : readOffset(format, time);
 }
 
 /** What a calendar and a clock (`HH:mm`) in the zone show at that moment. */

@@ -80,17 +80,25 @@ export function revisionOn({ plan, revisions, doneDates }: ItemRecord, date: Cal
   return undefined;
 }
 
-export function loadOn(record: ItemRecord, date: CalendarDate) {
-  if (record.countsFrom === null || date < record.countsFrom || date < record.firstDay) return 0;
-  return revisionOn(record, date)?.perWeek ?? 0;
+const countsOn = ({ countsFrom }: ItemRecord, date: CalendarDate) =>
+  countsFrom !== null && date >= countsFrom;
+
+/** The load of an item that kept one dose from the first date to the last, as most do. */
+function steadyLoad(record: ItemRecord, first: CalendarDate, last: CalendarDate) {
+  const revision = record.revisions.find((candidate) => appliesOn(record.plan, candidate, first));
+  return revision && countsOn(record, first) && appliesOn(record.plan, revision, last)
+    ? revision.perWeek
+    : null;
 }
 
 /** Load and completions on each of the dates, which run oldest first. */
 export function tallyDays(records: Iterable<ItemRecord>, dates: readonly CalendarDate[]): DayTally[] {
   const days = dates.map((date) => ({ date, load: 0, done: 0 }));
+  const [first = "", last = ""] = [dates[0], dates.at(-1)];
   for (const record of records) {
+    const steady = steadyLoad(record, first, last);
     for (const day of days) {
-      day.load += loadOn(record, day.date);
+      day.load += steady ?? (countsOn(record, day.date) ? (revisionOn(record, day.date)?.perWeek ?? 0) : 0);
       if (record.doneDates.has(day.date)) day.done += 1;
     }
   }

@@ -22,8 +22,8 @@ export interface SummaryInput extends History {
 }
 
 /**
- * The 7-day figure and what goes with it. Of the logs before the window it needs only the last completion,
- * the last pain score, and one completion of each plan that was activated within the window.
+ * The 7-day figure and what goes with it. Of the logs before the window the figure needs only the last
+ * completion, and one completion of each plan that was activated within the window.
  */
 export function summaryOf(
   input: SummaryInput,

@@ -109,7 +109,7 @@ export default {
     more_one: "und {{count}} weitere Übung",
     more_other: "und {{count}} weitere Übungen",
     method:
-      "Adhärenz ist die Zahl der erledigten Übungen, jede einmal am Tag gezählt, geteilt durch die für eine Woche verordneten, höchstens 100 %. Alle Einträge sind Selbstauskünfte, in der App erfasst oder vom Papier übertragen.",
+      "Adhärenz ist die Zahl der erledigten Übungen, jede einmal am Tag gezählt, geteilt durch die für eine Woche verordneten, höchstens 100\u00a0%. Alle Einträge sind Selbstauskünfte, in der App erfasst oder vom Papier übertragen.",
     failed: "Der Bericht konnte nicht erstellt werden. Versuchen Sie es noch einmal.",
   },
 };

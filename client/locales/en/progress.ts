@@ -96,7 +96,7 @@ export default {
     more_one: "and {{count}} more exercise",
     more_other: "and {{count}} more exercises",
     method:
-      "Adherence is the exercises done, each counted once a day, divided by those prescribed for a week, at most 100 %. All entries are the patient's own reports, logged in the app or copied from paper.",
+      "Adherence is the exercises done, each counted once a day, divided by those prescribed for a week, at most 100\u00a0%. All entries are the patient's own reports, logged in the app or copied from paper.",
     failed: "The report could not be made. Try again.",
   },
 };
