@@ -16,6 +16,7 @@ import { facetOptions, toggled, type Facet } from "@shared/exercises/filters";
 import { planLimits } from "@shared/plans/vocabulary";
 
 import type { ExerciseFormValues } from "./ExerciseFormSheet";
+import { RecordVideoButton } from "./RecordVideoButton";
 
 interface Bound {
   control: Control<ExerciseFormValues, unknown, ExerciseFields>;
@@ -65,7 +66,9 @@ export function ExerciseMediaField({ control, source }: Bound & { source: Exerci
       value={value}
       mediaType={source?.mediaType}
       onChange={(path) => onChange(path)}
-    />
+    >
+      <RecordVideoButton onRecorded={onChange} />
+    </MediaPicker>
   );
 }
 

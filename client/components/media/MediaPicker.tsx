@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -22,10 +22,19 @@ interface MediaPickerProps extends FieldProps {
   /** What `value` is, where `kind` leaves that open. */
   mediaType?: string | null;
   onChange: (mediaPath: string | null, mediaType: "image" | "video" | null) => void;
+  /** Further buttons, such as one that records. */
+  children?: ReactNode;
 }
 
 /** A form field that picks a file and queues its upload. */
-export function MediaPicker({ kind, value, mediaType = kind, onChange, ...field }: MediaPickerProps) {
+export function MediaPicker({
+  kind,
+  value,
+  mediaType = kind,
+  onChange,
+  children,
+  ...field
+}: MediaPickerProps) {
   const { t } = useTranslation();
   const [problem, setProblem] = useState<string>();
   const [isPreparing, setPreparing] = useState(false);
@@ -66,6 +75,7 @@ export function MediaPicker({ kind, value, mediaType = kind, onChange, ...field 
           loading={isPreparing}
           onPress={() => void choose()}
         />
+        {children}
         {value ? (
           <Button compact variant="danger" label={t("common.remove")} onPress={() => onChange(null, null)} />
         ) : null}

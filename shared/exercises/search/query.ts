@@ -18,9 +18,11 @@ export interface Reading {
 
 const mostWords = 10;
 const longestWord = 40;
+// "Atemübung" asks for no more than "Atem".
+const exerciseSuffix = /^(.{3,}?)ue?bung(en)?$/;
 
 function typedWords(query: string, vocabulary: Vocabulary) {
-  const all = wordsOf(fold(query)).map((word) => word.slice(0, longestWord));
+  const all = wordsOf(fold(query)).map((word) => word.slice(0, longestWord).replace(exerciseSuffix, "$1"));
   const telling = all.filter((word) => !isFiller(word));
   // Alone, "an" is the start of "ankle".
   return (telling.length > 0 ? telling : all).slice(0, mostWords).map((word) => {

@@ -38,7 +38,7 @@ export const sameMeaning = [
   // Muscles
   "quadriceps, quad, quadrizeps, front thigh, oberschenkelvorderseite, vorderer oberschenkel, kniestrecker",
   "vmo, vastus medialis, inner range quads",
-  "hamstring, hams, hs, ischios, ischiocrurale, ischiokrurale, oberschenkelrückseite, hinterer oberschenkel, kniebeuger",
+  "hamstring, hams, hammy, hammies, hs, ischios, ischiocrurale, ischiokrurale, oberschenkelrückseite, hinterer oberschenkel, kniebeuger",
   "glute, gluteal, gluteus, glut, glutaeus, buttock, butt, gesäß, po",
   "glute med, gluteus medius, glut med, hip abductor, abduktoren",
   "calf, gastrocnemius, gastroc, wade",
@@ -79,7 +79,8 @@ export const sameMeaning = [
   "squeeze, pinch, zusammendrücken",
   "squat, kniebeuge",
   "lunge, ausfallschritt",
-  "bridge, brücke",
+  "bridge, glute bridge, brücke",
+  "curl up, sit up, situp, crunch",
   "plank, planke, unterarmstütz",
   "push up, press up, pushup, liegestütz",
   "row, rudern",
@@ -131,7 +132,9 @@ export const leadsTo = Object.entries({
   thumb: "de quervain, de quervains, rhizarthrose",
   "upper back": "kyphosis, posture, kyphose, rundrücken, haltung",
   "low back":
-    "lbp, lumbago, disc, stenosis, sij, sacroiliac, bandscheibe, bandscheibenvorfall, hexenschuss, kreuz, isg",
+    "lbp, back pain, backache, rückenschmerzen, lumbago, disc, stenosis, sij, sacroiliac, bandscheibe, bandscheibenvorfall, hexenschuss, kreuz, isg",
+  core: "core stability, core stabilisation, rumpfstabilisation, rumpfstabilität",
+  "terminal knee extension": "vmo, vastus medialis",
   "pelvic floor": "incontinence, prolapse, postnatal, postpartum, inkontinenz, rückbildung",
   hip: "thr, tha, coxarthrose, koxarthrose, fai, gtps",
   knee: "acl, pcl, mcl, tkr, tka, meniscus, patellofemoral, pfps, kreuzband, vkb, meniskus, gonarthrose",
@@ -148,6 +151,6 @@ export const leadsTo = Object.entries({
 
 /** They come with a condition's name, and no exercise is called after them. */
 export const complaintWords =
-  "pain, ache, injury, rehab, rehabilitation, syndrome, tear, replacement, surgery, post, op, oa, arthritis, osteoarthritis, tendinopathy, tendinitis, tendonitis, muscle, training, workout, drill, schmerz, reha, syndrom, riss, tep, arthrose, muskel, muskulatur, übung, gymnastik".split(
+  "pain, ache, injury, rehab, rehabilitation, syndrome, tear, replacement, surgery, post, op, oa, arthritis, osteoarthritis, tendinopathy, tendinitis, tendonitis, muscle, training, workout, drill, schmerz, reha, syndrom, riss, tep, arthrose, muskel, muskulatur, gymnastik".split(
     ", ",
   );

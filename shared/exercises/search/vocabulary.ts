@@ -35,13 +35,15 @@ export class Vocabulary {
   matching(word: string, isTyped: boolean): WordMatches {
     const stem = stemOf(word);
     const matches: WordMatches = new Map();
+    // A short word that is whole, as "ARO", is seldom the start of another, as "AROM".
+    const begun = word.length <= 3 && this.numbers.has(word) ? quality.inside : quality.begun;
     const canBePart = stem.length >= 4 || shortParts.has(stem);
     for (const number of isTyped || canBePart ? (this.byPair.get(word.slice(0, 2)) ?? []) : []) {
       const other = this.words[number] ?? "";
       const at = other.indexOf(stem);
       if (at < 0) continue;
       const rest = other.length - at - stem.length;
-      if (isTyped && other.startsWith(word)) matches.set(number, quality.begun);
+      if (isTyped && other.startsWith(word)) matches.set(number, begun);
       else if (!canBePart) continue;
       else if (at === 0 ? rest >= 3 : at >= 3 && stemOf(other.slice(at)) === stem)
         matches.set(number, quality.part);
