@@ -15,7 +15,7 @@ import type { Me } from "@shared/api/accounts";
 
 type Body<Key extends RouteKey> = RouteInput<Key>["body"];
 
-const deviceTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+export const deviceTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 export const useSessionStatus = () => useSession((state) => state.status);
 

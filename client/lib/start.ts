@@ -5,6 +5,7 @@ import { startCrashReports } from "./crashReports";
 import { keepAppOffline } from "./device/appShell";
 import { keptMedia } from "./device/keptMedia";
 import { onForeground, watchNetwork } from "./device/network";
+import { reminders } from "./device/reminders";
 import { onOtherTabStorage } from "./device/tabs";
 import { catchUp, noteChange, refetchFailed } from "./invalidation";
 import { startLanes } from "./outbox/lanes";
@@ -58,7 +59,13 @@ function watchConnection() {
 
 /** Call once, before the first render. Nothing in it waits for the network. */
 export async function startDataLayer() {
-  setSessionParts([cachedAnswers, outboxStorage, userStores, { clear: () => keptMedia.clear() }]);
+  setSessionParts([
+    cachedAnswers,
+    outboxStorage,
+    userStores,
+    { clear: () => keptMedia.clear() },
+    { clear: () => reminders.clear() },
+  ]);
   saveAnswersOnDevice();
   startLanes(catchUpSoon);
   startNotifications();

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { PatientUpkeep } from "@/components/today/PatientUpkeep";
 import { useMe } from "@/hooks/useAccount";
 import { AboveTabBar } from "@/hooks/useEdgeInsets";
 import { useIsWide } from "@/hooks/useIsWide";
@@ -92,6 +93,7 @@ function AreaTabs({ area }: { area: Area }) {
 
   return (
     <AboveTabBar value={!isWide}>
+      {area.tabs.includes("Today") && <PatientUpkeep />}
       <Tabs.Navigator
         backBehavior="fullHistory"
         screenOptions={ownHeader}

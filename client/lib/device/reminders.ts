@@ -45,7 +45,8 @@ function inTurn(change: () => Promise<void>) {
 export const reminders = {
   reachClosedApp: true,
   /** Makes these the only reminders that wait. */
-  schedule: (moments: readonly number[], words: ReminderWords) => inTurn(() => replaceWaiting(moments, words)),
+  schedule: (moments: readonly number[], words: ReminderWords) =>
+    inTurn(() => replaceWaiting(moments, words)),
   clear: () => inTurn(() => replaceWaiting([])),
   onTap(listener: () => void) {
     const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) => {

@@ -2,7 +2,6 @@ import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 
 import { cues, type Cue } from "@shared/player/cues";
 
-/* eslint-disable @typescript-eslint/no-require-imports -- this is how Metro bundles a file */
 const files: Record<Cue, number> = {
   count: require("../../../assets/sounds/count.wav"),
   go: require("../../../assets/sounds/go.wav"),
@@ -10,7 +9,6 @@ const files: Record<Cue, number> = {
   switch: require("../../../assets/sounds/switch.wav"),
   finished: require("../../../assets/sounds/finished.wav"),
 };
-/* eslint-enable @typescript-eslint/no-require-imports */
 
 const ignore = () => {};
 
