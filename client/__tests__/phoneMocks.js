@@ -26,7 +26,7 @@ jest.mock("expo-video", () => {
 });
 
 jest.mock("expo-audio", () => {
-  const player = { play: jest.fn(), seekTo: jest.fn(async () => {}), remove: jest.fn() };
+  const player = { play: jest.fn(), seekTo: jest.fn(async () => {}), release: jest.fn() };
   return { useAudioPlayer: () => player, createAudioPlayer: () => player, setAudioModeAsync: async () => {} };
 });
 

@@ -25,11 +25,11 @@ export function loadSounds() {
       if (!player || !isAllowed()) return;
       player
         .seekTo(0)
-        .then(() => player.play())
+        .then(() => players.get(cue)?.play())
         .catch(ignore);
     },
     release() {
-      players.forEach((player) => player.remove());
+      players.forEach((player) => player.release());
       players.clear();
     },
   };
