@@ -53,7 +53,12 @@ export function Header(props: HeaderProps & { column?: StyleProp<ViewStyle> }) {
           )}
           <View style={styles.words}>
             {/* Beside a back button there is less room, and the title is often a long name. */}
-            <Text variant={back ? "heading" : "title"} heading={1} numberOfLines={2}>
+            <Text
+              variant={back ? "heading" : "title"}
+              heading={1}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
               {title}
             </Text>
             {facts !== "" && (

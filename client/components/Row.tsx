@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { size, space, type Tone } from "@/constants/theme";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import { makeStyles } from "@/hooks/useTheme";
 
 import { Icon, type IconName } from "./Icon";
@@ -29,12 +30,13 @@ interface RowProps {
 export function Row(props: RowProps) {
   const { title, icon, tone, onPress, leading, trailing, children, control, divider, testID } = props;
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const facts = joinFacts(props.facts);
   const Main = onPress ? Touchable : View;
   return (
     <View testID={testID} style={[styles.row, divider && styles.divider]}>
       <Main {...(onPress && { onPress })} style={styles.main}>
-        {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+        {icon ? !isCramped && <IconTile icon={icon} tone={tone} /> : leading}
         <View style={styles.words}>
           <Text variant="label">{title}</Text>
           {facts !== "" && (

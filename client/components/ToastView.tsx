@@ -4,6 +4,7 @@ import { Animated, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radius, shadow, size, space } from "@/constants/theme";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import { useTheme } from "@/hooks/useTheme";
 import { easeTo } from "@/lib/motion";
 import { hideToast, type Toast } from "@/lib/overlays";
@@ -21,6 +22,7 @@ export function ToastView({ toast: { message, tone, action } }: { toast: Toast }
   const { top } = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(-space.xl));
   useEffect(() => easeTo(translateY, 0), [translateY]);
+  const isStacked = useIsCramped() && action !== undefined;
   const lingers = action || tone === "error";
 
   return (
@@ -29,9 +31,15 @@ export function ToastView({ toast: { message, tone, action } }: { toast: Toast }
       pointerEvents={lingers ? "box-none" : "none"}
       style={[styles.place, { top: top + space.sm, transform: [{ translateY }] }]}
     >
-      <View style={[styles.toast, { backgroundColor: wash, borderColor: `${text}55` }]}>
-        <Icon name={icons[tone]} style={{ color: text }} />
-        <Text variant="row" style={styles.message}>
+      <View
+        style={[
+          styles.toast,
+          isStacked && styles.stacked,
+          { backgroundColor: wash, borderColor: `${text}55` },
+        ]}
+      >
+        {!isStacked && <Icon name={icons[tone]} style={{ color: text }} />}
+        <Text variant="row" style={[styles.message, isStacked && styles.ownLine]}>
           {message}
         </Text>
         {action && (
@@ -65,6 +73,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     boxShadow: shadow.floating,
   },
+  stacked: { width: "100%", flexWrap: "wrap", justifyContent: "space-between" },
+  ownLine: { width: "100%", paddingLeft: space.sm, paddingBottom: 0 },
   message: { flexShrink: 1, maxWidth: 440, padding: space.md },
   action: { minHeight: size.field, justifyContent: "center", paddingHorizontal: space.sm },
   actionLabel: { textDecorationLine: "underline" },

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { radius, size, space } from "@/constants/theme";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import { makeStyles } from "@/hooks/useTheme";
 import { haptics } from "@/lib/haptics";
 
@@ -23,6 +24,7 @@ interface ToggleProps {
 /** A labelled switch whose whole line can be pressed. */
 export function Toggle({ label, value, onChange, hint, icon, hideLabel, disabled }: ToggleProps) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
     <Touchable
       role="switch"
@@ -36,7 +38,7 @@ export function Toggle({ label, value, onChange, hint, icon, hideLabel, disabled
         onChange(!value);
       }}
     >
-      {icon && <IconTile icon={icon} />}
+      {icon && !isCramped && <IconTile icon={icon} />}
       {!hideLabel && (
         <View style={styles.words}>
           <Text variant="label">{label}</Text>

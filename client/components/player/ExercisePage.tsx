@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -17,6 +16,7 @@ import { space } from "@/constants/theme";
 import { useIsCramped } from "@/hooks/useIsCramped";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useLanguage } from "@/hooks/useLanguage";
+import { makeStyles } from "@/hooks/useTheme";
 import type { Exercise } from "@shared/api/exercises";
 import { detailTexts } from "@shared/plans/doseText";
 import { sideOf } from "@shared/player/run";
@@ -49,12 +49,14 @@ function SoundSwitch() {
 export function ExercisePage({ exercise, position, onLater, onSkip, ...running }: ExercisePageProps) {
   const { item, run, dispatch } = running;
   const { t } = useTranslation();
+  const styles = useStyles();
   const language = useLanguage();
   const isWide = useIsWide();
   const isCramped = useIsCramped();
   const title = titleOf(exercise);
   const details = detailTexts(item, language);
-  const column = isWide && styles.column;
+  const hasColumns = isWide && Boolean(exercise?.mediaPath);
+  const column = hasColumns && styles.column;
 
   return (
     <Screen
@@ -76,10 +78,12 @@ export function ExercisePage({ exercise, position, onLater, onSkip, ...running }
           )}
         </Stack>
       )}
-      <Stack style={isWide && styles.columns}>
+      <Stack style={hasColumns && styles.columns}>
         <Stack style={column}>
           {exercise && <ExerciseDemo exercise={exercise} side={sideOf(run, item)} style={styles.demo} />}
           {item.note ? <Notice icon="message-square" message={item.note} /> : null}
+        </Stack>
+        <Stack style={column}>
           {exercise && (exercise.instructions || exercise.cue) ? (
             <Card>
               <Text variant="section" heading={2}>
@@ -88,8 +92,6 @@ export function ExercisePage({ exercise, position, onLater, onSkip, ...running }
               <ExerciseSteps exercise={exercise} />
             </Card>
           ) : null}
-        </Stack>
-        <Stack style={column}>
           <SectionTitle title={t("today.player.sets")} />
           {details.length > 0 && (
             <Stack row wrap gap="xs">
@@ -112,8 +114,8 @@ export function ExercisePage({ exercise, position, onLater, onSkip, ...running }
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   columns: { flexDirection: "row", gap: space.xl },
   column: { flex: 1 },
-  demo: { maxWidth: 480, alignSelf: "center" },
-});
+  demo: { maxWidth: 480, alignSelf: "center", backgroundColor: colors.card },
+}));

@@ -33,7 +33,9 @@ export function ExercisePlayer({ entry, position, hasNext, giveCue, onEnd }: Exe
   async function save(then: "next" | "record") {
     if (isSaving) return;
     setSaving(true);
-    if (await logDone(item.itemId, title)) onEnd(then);
+    // A toast would cover the title of what comes next.
+    const quietly = hasNext || then === "record";
+    if (await logDone(item.itemId, title, { quietly })) onEnd(then);
     else setSaving(false);
   }
 

@@ -8,9 +8,11 @@ import { IconTile } from "@/components/IconTile";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { Stack } from "@/components/Stack";
+import { SteadyTaps } from "@/components/SteadyTaps";
 import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
 import { changeAttempt, type Attempt } from "@/hooks/useAttempts";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import type { ItemRevision } from "@shared/api/plans";
 import { efforts, planLimits } from "@shared/plans/vocabulary";
 
@@ -28,6 +30,7 @@ interface FinishPageProps {
 
 export function FinishPage({ item, title, attempt, hasNext, isSaving, onSave, onReopen }: FinishPageProps) {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   // The stored copy goes as soon as it is logged, while this page is still sliding away.
   const [answers, setAnswers] = useState<Pick<Attempt, "painScore" | "effort" | "comment">>(attempt ?? {});
   function answer(change: typeof answers) {
@@ -41,16 +44,18 @@ export function FinishPage({ item, title, attempt, hasNext, isSaving, onSave, on
       title={t("today.finish.title")}
       width="form"
       footer={
-        <Button
-          label={t(hasNext ? "today.finish.saveAndNext" : "common.save")}
-          loading={isSaving}
-          onPress={() => onSave("next")}
-        />
+        <SteadyTaps fromStart meaning="save">
+          <Button
+            label={t(hasNext ? "today.finish.saveAndNext" : "common.save")}
+            loading={isSaving}
+            onPress={() => onSave("next")}
+          />
+        </SteadyTaps>
       }
     >
-      <Stack row wrap>
-        <IconTile icon="check" tone="success" />
-        <Stack grow gap="xs" style={{ minWidth: 240 }}>
+      <Stack row>
+        {!isCramped && <IconTile icon="check" tone="success" />}
+        <Stack grow gap="xs">
           <Text variant="cardTitle">{title}</Text>
           <Text variant="row" color="secondary">
             {t("today.finish.message")}

@@ -47,6 +47,7 @@ export function PainScale({ value, onChange }: PainScaleProps) {
 const useStyles = makeStyles(({ colors }) => ({
   scale: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
   score: {
+    width: "15.4%",
     minWidth: size.field,
     minHeight: size.button,
     alignItems: "center",

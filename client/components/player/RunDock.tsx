@@ -4,7 +4,9 @@ import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
 
 import { Button, type ButtonProps } from "@/components/Button";
 import { Stack } from "@/components/Stack";
+import { SteadyTaps } from "@/components/SteadyTaps";
 import { joinFacts, Text } from "@/components/Text";
+import { space } from "@/constants/theme";
 import { useIsCramped } from "@/hooks/useIsCramped";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { ItemRevision } from "@shared/api/plans";
@@ -85,7 +87,7 @@ export function RunDock({ item, run, dispatch }: RunProps) {
       ) : (
         words
       )}
-      <Stack row gap="sm" style={styles.buttons}>
+      <SteadyTaps fromStart meaning={step.label} style={styles.buttons}>
         {timer?.kind === "rest" && !isPaused && (
           <Button
             variant="secondary"
@@ -102,9 +104,9 @@ export function RunDock({ item, run, dispatch }: RunProps) {
           onPress={() => dispatch(step)}
           style={styles.grow}
         />
-      </Stack>
+      </SteadyTaps>
     </>
   );
 }
 
-const styles = StyleSheet.create({ grow: { flex: 1 }, buttons: { alignItems: "stretch" } });
+const styles = StyleSheet.create({ grow: { flex: 1 }, buttons: { flexDirection: "row", gap: space.sm } });

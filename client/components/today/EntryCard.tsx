@@ -6,9 +6,10 @@ import { Checkbox } from "@/components/Checkbox";
 import { ExerciseThumb } from "@/components/exercises/ExerciseThumb";
 import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
+import { SteadyTaps } from "@/components/SteadyTaps";
 import { SyncStatus } from "@/components/sync/SyncStatus";
 import { Tag } from "@/components/Tag";
-import { joinFacts, Text } from "@/components/Text";
+import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { radius, size, space } from "@/constants/theme";
 import { useIsCramped } from "@/hooks/useIsCramped";
@@ -51,7 +52,8 @@ function EntryCardView({ facts, exercise, actions }: EntryCardProps) {
         <Thumb exercise={exercise} side={facts.side} size={84} />
         <View style={[styles.words, !isCramped && styles.grow]}>
           <Text variant="cardTitle">{title}</Text>
-          <Text variant="row">{joinFacts(facts.dose)}</Text>
+          <Text variant="row">{facts.amount}</Text>
+          {facts.details !== "" && <Text variant="row">{facts.details}</Text>}
           {facts.tags.length > 0 && (
             <View style={styles.tags}>
               {facts.tags.map((tag) => (
@@ -62,7 +64,7 @@ function EntryCardView({ facts, exercise, actions }: EntryCardProps) {
         </View>
       </Main>
       {actions && (
-        <View style={styles.tick}>
+        <SteadyTaps meaning={facts.lastLogId ?? ""} style={styles.tick}>
           <Checkbox
             large
             hideLabel
@@ -70,7 +72,7 @@ function EntryCardView({ facts, exercise, actions }: EntryCardProps) {
             checked={facts.isDone}
             onChange={() => actions.toggle(itemId)}
           />
-        </View>
+        </SteadyTaps>
       )}
       {facts.changes.map((change) => (
         <Text key={change} variant="row" color="secondary" style={styles.change}>
@@ -95,7 +97,11 @@ function EntryCardView({ facts, exercise, actions }: EntryCardProps) {
           <Text variant="detail" color="secondary" style={styles.shrink}>
             {facts.week}
           </Text>
-          {actions && facts.lastLogId && <SyncStatus recordId={facts.lastLogId} />}
+          {actions && facts.lastLogId && (
+            <View style={styles.sync}>
+              <SyncStatus recordId={facts.lastLogId} />
+            </View>
+          )}
         </View>
         {actions && (
           <IconButton
@@ -160,6 +166,7 @@ const useStyles = makeStyles(({ colors }) => ({
     rowGap: 2,
     paddingVertical: space.xs,
   },
+  sync: { width: "100%" },
   dots: { flexDirection: "row", gap: 3 },
   dot: { width: 9, height: 9, borderRadius: radius.round, borderWidth: 1, borderColor: colors.outline },
   filled: { backgroundColor: colors.success, borderColor: colors.success },

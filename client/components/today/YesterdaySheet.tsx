@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { Checkbox } from "@/components/Checkbox";
 import { Sheet } from "@/components/Sheet";
+import { SteadyTaps } from "@/components/SteadyTaps";
 import { Text } from "@/components/Text";
 import { useExercises } from "@/hooks/useExercises";
 import { useFormat } from "@/hooks/useFormat";
@@ -26,15 +27,16 @@ export function YesterdaySheet({ day, onClose }: { day: Day; onClose: () => void
         const title = titleOf(byId.get(entry.item.exerciseId));
         const log = { planItemId: entry.item.itemId, localDate: day.date };
         return (
-          <Checkbox
-            key={log.planItemId}
-            large
-            label={title}
-            checked={entry.timesDone > 0}
-            onChange={(checked) =>
-              void (checked ? logWithUndo(log, title, t("today.yesterday.saved")) : untick(entry, title))
-            }
-          />
+          <SteadyTaps key={log.planItemId} meaning={String(entry.timesDone)}>
+            <Checkbox
+              large
+              label={title}
+              checked={entry.timesDone > 0}
+              onChange={(checked) =>
+                void (checked ? logWithUndo(log, title, t("today.yesterday.saved")) : untick(entry, title))
+              }
+            />
+          </SteadyTaps>
         );
       })}
     </Sheet>

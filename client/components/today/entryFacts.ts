@@ -1,3 +1,4 @@
+import { joinFacts } from "@/components/Text";
 import type { Tone } from "@/constants/theme";
 import { i18n } from "@/lib/i18n";
 import type { DayEntry } from "@shared/adherence/due";
@@ -37,7 +38,8 @@ export function entryFacts(entry: DayEntry, date: CalendarDate, language: Langua
     itemId: item.itemId,
     side: item.side,
     isDone: state === "done",
-    dose: [amountText(item, language), item.side && sideText(item.side, language), item.load],
+    amount: amountText(item, language),
+    details: joinFacts([item.side && sideText(item.side, language), item.load]),
     changes: news === "changed" && before ? doseChangeTexts(before, item, language) : [],
     note: item.note,
     tags,

@@ -1,13 +1,15 @@
 import { i18n } from "@/lib/i18n";
-import { showMenu } from "@/lib/overlays";
+import { hideToast, showMenu } from "@/lib/overlays";
 import { navigationRef, openTab } from "@/navigation/navigationRef";
 import { dayOf, type DayEntry } from "@shared/adherence/due";
 import { addDays, type CalendarDate } from "@shared/dates";
 
 import { askWhySkipped, logWithUndo, skipOf, unskip, untick } from "./logging";
 
-export const openPlayer = (planItemId?: string) =>
+export function openPlayer(planItemId?: string) {
+  hideToast();
   navigationRef.navigate("Player", planItemId ? { planItemId } : undefined);
+}
 
 export function showEntryMenu(
   entry: DayEntry,

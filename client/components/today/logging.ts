@@ -1,3 +1,4 @@
+import type { IconName } from "@/components/Icon";
 import { dropAttempt, isFinished, useAttempts } from "@/hooks/useAttempts";
 import { addLog, undoLog, type NewLog } from "@/hooks/useCompletions";
 import { errorText } from "@/lib/errorText";
@@ -6,20 +7,15 @@ import { confirm, showMenu, toast } from "@/lib/overlays";
 import { currentUser } from "@/lib/session";
 import type { DayEntry } from "@shared/adherence/due";
 import { isDone } from "@shared/adherence/logs";
-import type { IconName } from "@/components/Icon";
 import { skipReasons, type SkipReason } from "@shared/plans/vocabulary";
 
 const showFailure = (error: unknown) => toast.error(errorText(error));
 
-/** Stores a log and offers to undo it. False, with the reason shown, if the device could not store it. */
-export async function logWithUndo(
-  fields: NewLog,
-  title: string,
-  message = i18n.t("today.ticked", { title }),
-) {
+/** Stores a log and, with a message, offers to undo it. False, with the reason shown, if the device could not store it. */
+export async function logWithUndo(fields: NewLog, title: string, message: string | null) {
   try {
     const id = await addLog(currentUser()?.patient?.id ?? "", fields, title);
-    toast.undo(message, () => void undoLog(id, title).catch(showFailure));
+    if (message) toast.undo(message, () => void undoLog(id, title).catch(showFailure));
     return true;
   } catch (error) {
     showFailure(error);
@@ -30,7 +26,7 @@ export async function logWithUndo(
 const beingLogged = new Set<string>();
 
 /** Logs an exercise as done, with whatever the player holds of it: pain, effort and comment. */
-export async function logDone(planItemId: string, title: string) {
+export async function logDone(planItemId: string, title: string, { quietly = false } = {}) {
   if (beingLogged.has(planItemId)) return false;
   beingLogged.add(planItemId);
   const attempt = useAttempts.getState().byItem[planItemId];
@@ -41,7 +37,8 @@ export async function logDone(planItemId: string, title: string) {
       effort: attempt.effort,
       comment: attempt.comment?.trim() || undefined,
     };
-  const isStored = await logWithUndo({ planItemId, ...answers }, title);
+  const message = quietly ? null : i18n.t("today.ticked", { title });
+  const isStored = await logWithUndo({ planItemId, ...answers }, title, message);
   if (isStored) dropAttempt(planItemId);
   beingLogged.delete(planItemId);
   return isStored;

@@ -10,15 +10,11 @@ import { titleOf, type EntryActions } from "./EntryCard";
 import { openPlayer, showEntryMenu } from "./entryMenu";
 import { logDone, untick } from "./logging";
 
-/** An unsteady finger taps twice, which must neither undo the tick nor log another. */
-const DOUBLE_TAP_MS = 400;
-
 /** What Today's cards do. The actions never change, so that a tick renders only its own card. */
 export function useEntryActions(day: Day, history: Parameters<typeof dayOf>[0]) {
   const { byId } = useExercises();
   const [keptIn, setKeptIn] = useState<KeptSections>({});
   const latest = useRef({ day, history, byId });
-  const lastTap = useRef({ itemId: "", at: 0 });
   useLayoutEffect(() => {
     latest.current = { day, history, byId };
   });
@@ -46,9 +42,7 @@ export function useEntryActions(day: Day, history: Parameters<typeof dayOf>[0]) 
       open: openPlayer,
       toggle(itemId) {
         const { entry, title } = find(itemId);
-        const at = performance.now();
-        if (!entry || (lastTap.current.itemId === itemId && at - lastTap.current.at < DOUBLE_TAP_MS)) return;
-        lastTap.current = { itemId, at };
+        if (!entry) return;
         // A card stays where it was tapped until the screen is left, or the next would slide under the finger.
         setKeptIn((kept) => ({ [itemId]: entry.state, ...kept }));
         void (entry.state === "done" ? untick(entry, title) : logDone(itemId, title));
