@@ -15,17 +15,19 @@ export interface DateFieldProps extends Omit<
   /** Gets `YYYY-MM-DD` once the text is a date, and until then the text itself, which validation refuses. */
   onChange: (value: string) => void;
   onBlur?: () => void;
+  /** For a field that knows more spellings, such as a birth date with its two-digit year. */
+  parse?: (typed: string) => string | null;
 }
 
 const keyboardType = Platform.select({ ios: "numbers-and-punctuation", default: "numeric" } as const);
 
 /** A date that is typed, day first. For a birth date that is quicker than any picker. */
-export function DateField({ value, onChange, onBlur, ...rest }: DateFieldProps) {
+export function DateField({ value, onChange, onBlur, parse = parseTypedDate, ...rest }: DateFieldProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const [typed, setTyped] = useState<string | null>(null);
   const stored = value ?? "";
-  const valueOf = (text: string) => parseTypedDate(text) ?? text;
+  const valueOf = (text: string) => parse(text) ?? text;
   const tidy = parseTypedDate(stored) === stored ? format.date(stored, "numeric") : stored;
 
   return (

@@ -12,6 +12,8 @@ import { Touchable } from "./Touchable";
 
 interface ListCardProps {
   title: string;
+  /** At the end of the title's line, which leaves the lines below their full width. No controls. */
+  titleEnd?: ReactNode;
   facts?: Facts;
   onPress?: () => void;
   /** Built when the three dots are pressed. */
@@ -46,9 +48,12 @@ export function ListCard(props: ListCardProps) {
         >
           {leading}
           <View style={styles.words}>
-            <Text variant="cardTitle" numberOfLines={2}>
-              {title}
-            </Text>
+            <View style={styles.titleLine}>
+              <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              {props.titleEnd}
+            </View>
             {facts !== "" && (
               <Text variant="detail" color="secondary">
                 {facts}
@@ -95,6 +100,8 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   besideMenu: { paddingRight: 0 },
   words: { flex: 1, gap: space.xs },
+  titleLine: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  title: { flex: 1 },
   menu: { marginHorizontal: space.xs },
   footer: { paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.sm },
 }));

@@ -17,6 +17,8 @@ export interface RequestParts {
 export interface RequestOptions {
   headers?: Record<string, string>;
   timeoutMs?: number;
+  /** Gets the share of the body that has been sent, from 0 to 1. */
+  onProgress?: (share: number) => void;
 }
 
 const usualTimeoutMs = 20_000;
@@ -32,7 +34,7 @@ function refusalOf({ status, data }: AxiosResponse) {
 export async function sendRequest<Key extends RouteKey>(
   key: Key,
   { params, query, body }: RequestParts = {},
-  { headers, timeoutMs }: RequestOptions = {},
+  { headers, timeoutMs, onProgress }: RequestOptions = {},
 ): Promise<RouteOutput<Key>> {
   if (!getServerAddress()) throw new ApiError("server_address_missing");
   const { method, path } = splitRouteKey(key);
@@ -49,6 +51,7 @@ export async function sendRequest<Key extends RouteKey>(
         ...headers,
       },
       timeout: timeoutMs ?? (isBytes ? bytesTimeoutMs : usualTimeoutMs),
+      onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
       validateStatus: null,
     })
     .catch(() => null);

@@ -28,6 +28,19 @@ export const errorCodes = {
   erased: [422, "This record was erased and cannot be created again"],
   invalid_state: [422, "That is not possible in the record's current state"],
 
+  import_unreadable: [422, "This is not a CSV, XLSX or vCard file, or it is damaged"],
+  import_old_excel: [
+    422,
+    "This Excel file is in the old format or has a password. Save it as XLSX or CSV without one",
+  ],
+  import_open_quote: [
+    422,
+    "A quotation mark is out of place, so the rows cannot be told apart. Correct it in the file",
+  ],
+  import_empty: [422, "The file holds no patients"],
+  import_too_large: [413, "A list can be at most 10 MB, also once unpacked. Split it"],
+  import_too_many_rows: [422, "A list can have at most 20,000 rows and 300 columns. Split it"],
+
   plan_empty: [422, "An active plan needs at least one exercise"],
   plan_ended: [422, "This plan has ended. Continue it as a copy"],
   plan_started: [422, "The start date cannot change once the plan is under way"],

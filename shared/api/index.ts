@@ -5,6 +5,7 @@ import { exerciseRoutes } from "./exercises";
 import { mediaRoutes } from "./media";
 import { messageRoutes } from "./messages";
 import { notificationRoutes } from "./notifications";
+import { patientImportRoutes } from "./patientImport";
 import { patientRoutes } from "./patients";
 import { planRoutes } from "./plans";
 import { practiceRoutes } from "./practice";
@@ -18,6 +19,7 @@ export const contract = {
   ...accountRoutes,
   ...practiceRoutes,
   ...patientRoutes,
+  ...patientImportRoutes,
   ...exerciseRoutes,
   ...planRoutes,
   ...completionRoutes,

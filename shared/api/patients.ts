@@ -37,17 +37,25 @@ export const patient = patientRecord.extend({
 });
 export type Patient = z.infer<typeof patient>;
 
+export const patientTextLimits = {
+  name: 120,
+  phone: 40,
+  address: 500,
+  diagnosisNote: 5000,
+  insuranceNote: 2000,
+};
+
 export const patientFields = z.object({
-  name: requiredText(120),
+  name: requiredText(patientTextLimits.name),
   birthDate: calendarDate.nullish(),
-  phone: optionalText(40),
+  phone: optionalText(patientTextLimits.phone),
   email: text(254)
     .transform((value) => value || null)
     .pipe(email.nullable())
     .nullish(),
-  address: optionalText(500),
-  diagnosisNote: text(5000).optional(),
-  insuranceNote: optionalText(2000),
+  address: optionalText(patientTextLimits.address),
+  diagnosisNote: text(patientTextLimits.diagnosisNote).optional(),
+  insuranceNote: optionalText(patientTextLimits.insuranceNote),
 });
 export type PatientFields = z.infer<typeof patientFields>;
 

@@ -53,6 +53,14 @@ export default {
   too_many_patients: "Die Praxis hat die Höchstzahl an Patienten erreicht.",
   erased: "Dieser Eintrag wurde gelöscht und lässt sich nicht neu anlegen.",
   invalid_state: "Das geht nicht mehr, weil sich der Eintrag geändert hat.",
+  import_unreadable: "Das ist keine CSV-, XLSX- oder vCard-Datei, oder sie ist beschädigt.",
+  import_old_excel:
+    "Diese Excel-Datei hat das alte Format oder ein Passwort. Speichern Sie sie ohne Passwort als XLSX oder CSV.",
+  import_open_quote:
+    "Ein Anführungszeichen steht falsch, sodass sich die Zeilen nicht trennen lassen. Korrigieren Sie es in der Datei.",
+  import_empty: "Die Datei enthält keine Patienten.",
+  import_too_large: "Eine Liste darf höchstens 10 MB groß sein, auch entpackt. Teilen Sie sie auf.",
+  import_too_many_rows: "Eine Liste darf höchstens 20.000 Zeilen und 300 Spalten haben. Teilen Sie sie auf.",
   plan_empty: "Ein aktiver Plan braucht mindestens eine Übung.",
   plan_ended: "Dieser Plan ist beendet. Setzen Sie ihn als Kopie fort.",
   plan_started: "Das Startdatum lässt sich nicht mehr ändern, wenn der Plan läuft.",

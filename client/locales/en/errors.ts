@@ -52,6 +52,14 @@ export default {
   too_many_patients: "The practice has reached its limit of patients.",
   erased: "This record was erased and cannot be created again.",
   invalid_state: "That is no longer possible, as the record has changed.",
+  import_unreadable: "This is not a CSV, XLSX or vCard file, or it is damaged.",
+  import_old_excel:
+    "This Excel file is in the old format or has a password. Save it as XLSX or CSV without one.",
+  import_open_quote:
+    "A quotation mark is out of place, so the rows cannot be told apart. Correct it in the file.",
+  import_empty: "The file holds no patients.",
+  import_too_large: "A list can be at most 10 MB, also once unpacked. Split it.",
+  import_too_many_rows: "A list can have at most 20,000 rows and 300 columns. Split it.",
   plan_empty: "An active plan needs at least one exercise.",
   plan_ended: "This plan has ended. Continue it as a copy.",
   plan_started: "The start date cannot change once the plan is under way.",

@@ -4,6 +4,12 @@ import type { ScreenProps } from "@/navigation/types";
 export default function PatientDetailScreen({ route, navigation }: ScreenProps<"PatientDetail">) {
   const { patientId, tab } = route.params;
   return (
-    <PatientDetail patientId={patientId} tab={tab} onTabChange={(tab) => navigation.setParams({ tab })} />
+    <PatientDetail
+      key={patientId}
+      patientId={patientId}
+      tab={tab}
+      onTabChange={(tab) => navigation.setParams({ tab })}
+      onDeleted={() => navigation.goBack()}
+    />
   );
 }
