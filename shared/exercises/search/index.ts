@@ -1,3 +1,4 @@
+import { fold } from "../../search/fold";
 import { readingsOf } from "./query";
 import { scoreReading, type Scores } from "./rank";
 import { buildIndex, type Searchable, type SearchIndex } from "./searchIndex";
@@ -35,6 +36,15 @@ function bestFirst<Item>(items: readonly Item[], score: Float32Array, isWanted: 
   return ranked;
 }
 
+/** One letter begins a word in nearly every exercise's names, so only titles are asked, and none is ranked. */
+function withInitial<Item>(
+  { items, vocabulary, wordsOfName, titleOfItem }: SearchIndex<Item>,
+  letter: string,
+) {
+  const begins = (word: number) => vocabulary.words[word]![0] === letter;
+  return items.filter((_, item) => wordsOfName[titleOfItem[item]!]!.some(begins));
+}
+
 function run<Item extends Searchable>(
   items: readonly Item[],
   query: string,
@@ -42,6 +52,8 @@ function run<Item extends Searchable>(
 ): SearchResult<Item> {
   if (query.trim() === "") return { items, isExact: true, mayBeMistyped: false };
   const index = prepareSearch(items);
+  const letter = fold(query.trim());
+  if (letter.length === 1) return { items: withInitial(index, letter), isExact: true, mayBeMistyped: false };
   const scores: Scores = { score: new Float32Array(items.length), isComplete: new Uint8Array(items.length) };
   for (const reading of readingsOf(query, index.vocabulary, mendsTypos)) scoreReading(index, reading, scores);
 

@@ -1,11 +1,13 @@
 import { fold, wordsOf } from "../../search/fold";
 import { isComplaintWord, longestPhrase, otherWordings, type Wording } from "./thesaurus";
 import type { Vocabulary } from "./vocabulary";
-import { isFiller } from "./words";
+import { beginsFiller, isFiller } from "./words";
 
 /** One thing that a query asks for, and each way in which a name may say it. The first is what was typed. */
 export interface Term {
   wordings: Wording[];
+  /** What was typed may be only the start of a word. */
+  mayBeBegun: boolean;
   /** It helps to rank, but an exercise without it still matches. */
   isOptional: boolean;
 }
@@ -57,7 +59,13 @@ function termOf(words: string[], corrections: Map<string, string[]>): Term {
       wordings.push({ words: meant.words, weight: meant.weight * doubt });
     }
   });
-  return { wordings, isOptional: words.every(isComplaintWord) };
+  // Beside other words, one letter is a shape, as in "prone Y", or too little of a word to go by.
+  const isLetter = words.join("").length === 1;
+  return {
+    wordings,
+    mayBeBegun: !isLetter,
+    isOptional: isLetter || words.every((word) => isComplaintWord(word) || beginsFiller(word)),
+  };
 }
 
 /** Takes known phrases, such as "lower back", as one term. */
@@ -87,11 +95,9 @@ export function readingsOf(query: string, vocabulary: Vocabulary, mendsTypos: bo
   const split = words.flatMap((word) =>
     otherWordings([word]).length > 0 ? [word] : (partsOf(word, vocabulary) ?? [word]),
   );
-  const ways = [{ phrases: words.map((word) => [word]), weight: 1 }];
-  if (phrasesOf(words).length < words.length) ways.push({ phrases: phrasesOf(words), weight: 1 });
-  if (split.length > words.length) ways.push({ phrases: phrasesOf(split), weight: 0.9 });
-  return ways.map(({ phrases, weight }) => ({
-    terms: phrases.map((phrase) => termOf(phrase, corrections)),
+  const read = (way: string[], weight: number) => ({
+    terms: phrasesOf(way).map((phrase) => termOf(phrase, corrections)),
     weight,
-  }));
+  });
+  return split.length > words.length ? [read(words, 1), read(split, 0.9)] : [read(words, 1)];
 }

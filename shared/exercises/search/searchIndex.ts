@@ -23,7 +23,7 @@ export interface SearchIndex<Item> {
   /** For each word, the names that hold it. */
   namesOfWord: number[][];
   itemOfName: number[];
-  lengthOfName: number[];
+  wordsOfName: number[][];
   /** The number of each item's title. Its other names follow it. */
   titleOfItem: number[];
   /** A region, kind, position, level or piece of equipment, and what is filed under it. */
@@ -61,17 +61,17 @@ export function buildIndex<Item extends Searchable>(items: readonly Item[]): Sea
   const vocabulary = new Vocabulary();
   const namesOfWord: number[][] = [];
   const itemOfName: number[] = [];
-  const lengthOfName: number[] = [];
+  const wordsOfName: number[][] = [];
   const titleOfItem: number[] = [];
   const itemsOfLabel = new Map<Label, number[]>();
 
   items.forEach((item, itemNumber) => {
     titleOfItem.push(itemOfName.length);
     for (const name of [item.title, ...item.aliases]) {
-      const words = keywordsOf(name);
-      for (const word of words) (namesOfWord[vocabulary.add(word)] ??= []).push(itemOfName.length);
+      const words = keywordsOf(name).map((word) => vocabulary.add(word));
+      for (const word of words) (namesOfWord[word] ??= []).push(itemOfName.length);
       itemOfName.push(itemNumber);
-      lengthOfName.push(words.length);
+      wordsOfName.push(words);
     }
     for (const label of labelsOf(item)) {
       if (!itemsOfLabel.get(label)?.push(itemNumber)) itemsOfLabel.set(label, [itemNumber]);
@@ -84,5 +84,5 @@ export function buildIndex<Item extends Searchable>(items: readonly Item[]): Sea
   }));
   // So that a synonym can be corrected, or be a part of a compound, like any word of a name.
   for (const word of thesaurusWords()) vocabulary.add(word);
-  return { items, vocabulary, namesOfWord, itemOfName, lengthOfName, titleOfItem, labels };
+  return { items, vocabulary, namesOfWord, itemOfName, wordsOfName, titleOfItem, labels };
 }

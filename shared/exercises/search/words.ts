@@ -9,6 +9,9 @@ const fillers = new Set(
 
 export const isFiller = (word: string) => fillers.has(word);
 
+/** "wi", while "squat with band" is being typed. */
+export const beginsFiller = (word: string) => [...fillers].some((filler) => filler.startsWith(word));
+
 /** The folded words of a text that say something. */
 export const keywordsOf = (text: string) => wordsOf(fold(text)).filter((word) => !fillers.has(word));
 
