@@ -1,5 +1,5 @@
 import { fold, wordsOf } from "../../search/fold";
-import { isComplaintWord, longestPhrase, otherWordings, type Wording } from "./thesaurus";
+import { isVagueWord, longestPhrase, otherWordings, type Wording } from "./thesaurus";
 import type { Vocabulary } from "./vocabulary";
 import { beginsFiller, isFiller } from "./words";
 
@@ -64,7 +64,7 @@ function termOf(words: string[], corrections: Map<string, string[]>): Term {
   return {
     wordings,
     mayBeBegun: !isLetter,
-    isOptional: isLetter || words.every((word) => isComplaintWord(word) || beginsFiller(word)),
+    isOptional: isLetter || words.every((word) => isVagueWord(word) || beginsFiller(word)),
   };
 }
 

@@ -84,8 +84,10 @@ export const sameMeaning = [
   "plank, planke, unterarmstütz",
   "push up, press up, pushup, liegestütz",
   "row, rudern",
+  "shrug, achselzucken, schulterzucken",
+  "bicycle, cycling, radfahren, fahrrad",
   "walk, gait, gehen, gang",
-  "jump, hop, plyometric, plyo, sprung, springen, hüpfen",
+  "jump, hop, plyometric, plyo, sprung, sprungkraft, springen, hüpfen",
   "balance, proprioception, proprioceptive, gleichgewicht, propriozeption, koordination",
   "stability, stabilisation, stabilization, stabi, stabilität, stabilisieren",
   "breathing, breath, respiratory, atmung, atem, atmen",
@@ -145,12 +147,15 @@ export const leadsTo = Object.entries({
   breathing: "copd, asthma, lungs",
   vestibular: "vertigo, dizziness, dizzy",
   "external rotation": "infraspinatus, teres minor, rotator cuff, rotatorenmanschette",
+  scaption: "empty can",
+  pendulum: "arm circle, armkreisen",
+  "eccentric wrist extension": "tyler twist, flexbar",
   "internal rotation": "subscapularis",
   "hip abduction": "glute med, gluteus medius, abduktoren",
 }).map(([target, words]) => ({ target, words: words.split(", ") }));
 
-/** They come with a condition's name, and no exercise is called after them. */
-export const complaintWords =
-  "pain, ache, injury, rehab, rehabilitation, syndrome, tear, replacement, surgery, post, op, oa, arthritis, osteoarthritis, tendinopathy, tendinitis, tendonitis, muscle, training, workout, drill, schmerz, reha, syndrom, riss, tep, arthrose, muskel, muskulatur, gymnastik".split(
+/** They come with a condition or an aim. Few exercises are called after them, so none needs them to match. */
+export const vagueWords =
+  "pain, ache, injury, rehab, rehabilitation, syndrome, tear, replacement, surgery, post, op, oa, arthritis, osteoarthritis, tendinopathy, tendinitis, tendonitis, muscle, stability, stabilisation, stabilization, stabilität, training, workout, drill, schmerz, reha, syndrom, riss, tep, arthrose, muskel, muskulatur, gymnastik".split(
     ", ",
   );

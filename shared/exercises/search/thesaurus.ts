@@ -1,4 +1,4 @@
-import { complaintWords, leadsTo, sameMeaning } from "./synonyms";
+import { vagueWords, leadsTo, sameMeaning } from "./synonyms";
 import { keywordsOf, stemOf } from "./words";
 
 export interface Wording {
@@ -24,7 +24,7 @@ const keyOf = (words: string[]) =>
 
 function build() {
   const wordings = new Map<string, Wording[]>();
-  const words = new Set(complaintWords.flatMap(keywordsOf));
+  const words = new Set(vagueWords.flatMap(keywordsOf));
   const link = (phrase: string[], others: string[][], weight: number) => {
     const known = wordings.get(keyOf(phrase)) ?? [];
     wordings.set(keyOf(phrase), [...known, ...others.map((other) => ({ words: other, weight }))]);
@@ -35,7 +35,7 @@ function build() {
   for (const { target, words: sources } of leadsTo) {
     for (const source of sources) link(keywordsOf(source), [keywordsOf(target)], 0.6);
   }
-  return { wordings, words, complaints: new Set(complaintWords.flatMap(keywordsOf).map(stemOf)) };
+  return { wordings, words, vague: new Set(vagueWords.flatMap(keywordsOf).map(stemOf)) };
 }
 
 let built: ReturnType<typeof build> | undefined;
@@ -43,4 +43,4 @@ const thesaurus = () => (built ??= build());
 
 export const otherWordings = (phrase: string[]) => thesaurus().wordings.get(keyOf(phrase)) ?? [];
 export const thesaurusWords = () => thesaurus().words;
-export const isComplaintWord = (word: string) => thesaurus().complaints.has(stemOf(word));
+export const isVagueWord = (word: string) => thesaurus().vague.has(stemOf(word));

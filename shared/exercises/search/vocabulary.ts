@@ -42,17 +42,22 @@ export class Vocabulary {
       const other = this.words[number] ?? "";
       const at = other.indexOf(stem);
       if (at < 0) continue;
-      const rest = other.length - at - stem.length;
-      if (isTyped && other.startsWith(word)) matches.set(number, begun);
-      else if (!canBePart) continue;
-      else if (at === 0 ? rest >= 3 : at >= 3 && stemOf(other.slice(at)) === stem)
-        matches.set(number, quality.part);
-      else if (at >= 3 && stem.length >= 4) matches.set(number, quality.inside);
+      const found = isTyped && other.startsWith(word) ? begun : canBePart ? this.asPart(stem, other, at) : 0;
+      if (found > 0) matches.set(number, found);
     }
     for (const number of this.byStem.get(stem) ?? []) {
       matches.set(number, this.words[number] === word ? quality.same : quality.sameStem);
     }
     return matches;
+  }
+
+  /** "Wade" is a part of "Wadendehnung", but "quad" is none of "quadratus". */
+  private asPart(stem: string, compound: string, at: number) {
+    const rest = compound.slice(at + stem.length);
+    const isFollowedByWord =
+      rest.length >= 3 && [0, 1, 2, 3].some((link) => this.has(rest.slice(link)) && rest.length - link >= 3);
+    if (at === 0 ? isFollowedByWord : at >= 3 && stemOf(compound.slice(at)) === stem) return quality.part;
+    return (at === 0 ? stem.length >= 5 : at >= 3 && stem.length >= 4) ? quality.inside : 0;
   }
 
   /** The words that a mistyped one may stand for, the likeliest first. This is the slow part of a search. */
