@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { radius, size } from "@/constants/theme";
@@ -19,15 +20,27 @@ interface StepperProps {
   step?: number;
   /** Shown in place of the bare number: "3 sets". */
   text?: string;
+  /** A field in place of the number. It serves the keyboard, so Tab skips the buttons. */
+  children?: ReactNode;
 }
 
-export function Stepper({ label, value, onChange, min = 0, max = Infinity, step = 1, text }: StepperProps) {
+export function Stepper({
+  label,
+  value,
+  onChange,
+  min = 0,
+  max = Infinity,
+  step = 1,
+  text,
+  children,
+}: StepperProps) {
   const styles = useStyles();
 
   const button = (direction: 1 | -1) => (
     <Touchable
       aria-label={i18n.t(direction > 0 ? "common.increase" : "common.decrease", { label })}
       disabled={direction > 0 ? value >= max : value <= min}
+      tabIndex={children ? -1 : undefined}
       style={styles.target}
       onPress={() => {
         haptics.tap();
@@ -43,9 +56,11 @@ export function Stepper({ label, value, onChange, min = 0, max = Infinity, step 
   return (
     <View role="group" aria-label={label} style={styles.stepper}>
       {button(-1)}
-      <Text variant="label" center aria-live="polite" style={styles.value}>
-        {text ?? value}
-      </Text>
+      {children ?? (
+        <Text variant="label" center aria-live="polite" style={styles.value}>
+          {text ?? value}
+        </Text>
+      )}
       {button(1)}
     </View>
   );

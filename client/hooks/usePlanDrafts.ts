@@ -4,7 +4,13 @@ import { discardWrite, type Write } from "@/lib/outbox";
 import { allWrites } from "@/lib/outbox/store";
 import { isWriteTo } from "@/lib/outbox/write";
 import { createUserStore } from "@/lib/userStore";
-import { contentOf, emptyContent, isSameContent, type PlanContent } from "@shared/plans/content";
+import {
+  contentOf,
+  emptyContent,
+  isSameContent,
+  type ContentSource,
+  type PlanContent,
+} from "@shared/plans/content";
 
 /** Edits to a plan or template that only this device knows. Stored as it is, so fields can only be added. */
 export interface Draft {
@@ -56,13 +62,16 @@ export function finishDraft(id: string) {
 
 function editIn(write: Write | undefined) {
   if (write && isWriteTo(write, "PUT /templates/:id")) return write.body;
-  return write && isWriteTo(write, "PUT /plans/:id") && write.body.status !== "ended" ? write.body : undefined;
+  return write && isWriteTo(write, "PUT /plans/:id") && write.body.status !== "ended"
+    ? write.body
+    : undefined;
 }
 
-export const isRefusedEdit = (write: Write | undefined) => write?.state === "failed" && Boolean(editIn(write));
+export const isRefusedEdit = (write: Write | undefined) =>
+  write?.state === "failed" && Boolean(editIn(write));
 
 /** Takes saves that the server refused back out of the outbox, to be edited on. */
-export async function reopenRefusedEdit(id: string, patientId: string | null) {
+async function reopenRefusedEdit(id: string, patientId: string | null) {
   const writes = unsentWritesTo(id);
   const latest = writes.map(editIn).filter(Boolean).at(-1);
   if (!latest || !isRefusedEdit(writes[0])) return;
@@ -81,7 +90,8 @@ export function useDrafts(patientId: string | null) {
   );
 }
 
-export const useDraftCount = () => useDraftStore(({ drafts }) => Object.values(drafts).filter(hasEdits).length);
+export const useDraftCount = () =>
+  useDraftStore(({ drafts }) => Object.values(drafts).filter(hasEdits).length);
 
 export type ContentChange = (content: PlanContent) => PlanContent;
 
@@ -89,19 +99,32 @@ export type ContentChange = (content: PlanContent) => PlanContent;
 const current = (draft: Draft | undefined, saved: PlanContent | undefined) =>
   draft && (!saved || hasEdits(draft) || isSameContent(draft.base, saved)) ? draft : undefined;
 
-export function editDraft(start: Omit<Draft, "content">, saved: PlanContent | undefined, change: ContentChange) {
+export function editDraft(
+  start: Omit<Draft, "content">,
+  saved: PlanContent | undefined,
+  change: ContentChange,
+) {
   const draft = current(findDraft(start.id), saved) ?? { ...start, content: start.base };
   putDraft({ ...draft, content: change(draft.content) });
 }
 
-/** An editor's content. Every edit is stored on the device at once. `saved` and `blank` must be memoised. */
-export function useDraft(id: string, patientId: string | null, saved: PlanContent | undefined, blank: PlanContent) {
+/** An editor's content. Every edit is stored on the device at once. `blank` must be memoised. */
+export function useDraft(
+  id: string,
+  patientId: string | null,
+  record: ContentSource | undefined,
+  blank: PlanContent,
+) {
+  // Through text, since every refetch makes new objects, which must not draw all rows again.
+  const savedText = useMemo(() => record && JSON.stringify(contentOf(record)), [record]);
+  const saved = useMemo(() => (savedText ? (JSON.parse(savedText) as PlanContent) : undefined), [savedText]);
   const stored = useDraftStore((state) => state.drafts[id]);
   const draft = current(stored, saved);
   const content = draft?.content ?? saved ?? blank;
   const base = draft?.base ?? saved ?? blank;
   const isDirty = !isSameContent(content, saved ?? base);
 
+  useEffect(() => void reopenRefusedEdit(id, patientId), [id, patientId]);
   useEffect(() => () => dropDrafts((left) => left.id === id && !hasEdits(left)), [id]);
 
   return {

@@ -9,12 +9,19 @@ import { doseOf } from "@shared/plans/dose";
 
 import { useLanguage } from "./useLanguage";
 
-function withSave(templates: Template[], write: WriteTo<"POST /templates"> | WriteTo<"PUT /templates/:id">, id = "") {
+function withSave(
+  templates: Template[],
+  write: WriteTo<"POST /templates"> | WriteTo<"PUT /templates/:id">,
+  id = "",
+) {
   const known = templates.find((template) => template.id === id);
   if (write.result && known && known.version > write.result.version) return templates;
   const { name, items } = contentOf(write.body);
   const version = "version" in write.body ? write.body.version : 1;
-  return upsertById(templates, write.result ?? { id, practiceId: "", bodyRegion: null, name, items, version });
+  return upsertById(
+    templates,
+    write.result ?? { id, practiceId: "", bodyRegion: null, name, items, version },
+  );
 }
 
 const templatesQuery = defineQuery("GET /templates", {

@@ -20,6 +20,7 @@ const homeOf: Record<string, Destination | undefined> = {
   PatientDetail: "Patients",
   PlanEditor: "Patients",
   PlanDetail: "Patients",
+  TemplateEditor: "Templates",
   Chat: "Chats",
   VideoReview: "Videos",
   AppointmentEditor: "Calendar",

@@ -53,6 +53,7 @@ const areas = {
       "PatientImport",
       "PlanEditor",
       "PlanDetail",
+      "TemplateEditor",
       "Chat",
       "VideoReview",
       "AppointmentEditor",

@@ -30,6 +30,10 @@ export const screens = {
     () => import("@/screens/therapist/PlanDetailScreen"),
   ),
   Templates: lazyScreen("templates", () => import("@/screens/therapist/TemplatesScreen")),
+  TemplateEditor: lazyScreen(
+    "templates/:templateId",
+    () => import("@/screens/therapist/TemplateEditorScreen"),
+  ),
   Chats: lazyScreen("chats", () => import("@/screens/therapist/ChatsScreen")),
   Chat: lazyScreen("chats/:patientId", () => import("@/screens/therapist/ChatScreen")),
   Videos: lazyScreen("videos", () => import("@/screens/therapist/VideosScreen")),

@@ -33,9 +33,10 @@ export type StackParams = {
   PatientForm: { patientId?: string } | undefined;
   PatientImport: undefined;
   /** A new plan gets its id from the caller. */
-  PlanEditor: { patientId: string; planId: string; templateId?: string; copyOf?: string; itemId?: string };
+  PlanEditor: { patientId: string; planId: string; itemId?: string };
   PlanDetail: { patientId: string; planId: string };
   Templates: undefined;
+  TemplateEditor: { templateId: string };
   Chats: undefined;
   Chat: { patientId: string };
   Videos: undefined;
@@ -58,7 +59,7 @@ export type ScreenName = Exclude<keyof AllParams, "Tabs">;
 
 /** A tab's screen reaches the stack's routes too. The other way round, use `openTab`. */
 export interface ScreenProps<Name extends ScreenName> {
-  route: { key: string; name: Name; params: AllParams[Name] };
+  route: { key: string; path?: string; name: Name; params: AllParams[Name] };
   navigation: NativeStackNavigationProp<AllParams, Name>;
 }
 

@@ -12,6 +12,7 @@ import { practiceRoutes } from "./practice";
 import { progressRoutes } from "./progress";
 import type { ParamNames } from "./route";
 import { systemRoutes } from "./system";
+import { templateRoutes } from "./templates";
 import { videoRoutes } from "./videos";
 
 export const contract = {
@@ -22,6 +23,7 @@ export const contract = {
   ...patientImportRoutes,
   ...exerciseRoutes,
   ...planRoutes,
+  ...templateRoutes,
   ...completionRoutes,
   ...progressRoutes,
   ...mediaRoutes,

@@ -16,7 +16,7 @@ export const template = z.object({
 });
 export type Template = z.infer<typeof template>;
 
-const templateInput = z.object({
+export const templateInput = z.object({
   name: requiredText(planLimits.nameLength),
   items: z
     .array(doseInput.safeExtend({ id: id.optional(), exerciseId }))
@@ -45,5 +45,8 @@ export const templateRoutes = defineRoutes({
     body: templateInput.extend({ version: z.int().min(0).max(1_000_000_000) }),
     response: template,
   },
-  "DELETE /templates/:id": { summary: "Delete an own template; plans made from it stay", access: "therapist" },
+  "DELETE /templates/:id": {
+    summary: "Delete an own template; plans made from it stay",
+    access: "therapist",
+  },
 });

@@ -20,7 +20,7 @@ export interface PlanContent {
 
 export const emptyContent: PlanContent = { name: "", startDate: "", endDate: null, items: [] };
 
-interface ContentSource {
+export interface ContentSource {
   name: string;
   startDate?: CalendarDate;
   endDate?: CalendarDate | null;
@@ -140,7 +140,12 @@ export function mergeContent(base: PlanContent, mine: PlanContent, theirs: PlanC
 }
 
 /** The running plan that this one continues and would overlap, so that nothing is prescribed twice. */
-export function overlappedPlan(id: string, content: PlanContent, plans: readonly Plan[], today: CalendarDate) {
+export function overlappedPlan(
+  id: string,
+  content: PlanContent,
+  plans: readonly Plan[],
+  today: CalendarDate,
+) {
   const continued = new Set(content.items.map((row) => row.replacesItemId));
   return plans.find(
     (plan) =>

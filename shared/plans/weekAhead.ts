@@ -4,7 +4,10 @@ import type { Plan } from "../api/plans";
 import { addDays, datesBetween, type CalendarDate } from "../dates";
 
 /** Seven days as the patient will see them, if they do each day what is due. */
-export function weekAhead(history: { plans: readonly Plan[]; logs: readonly Log[] }, from: CalendarDate): Day[] {
+export function weekAhead(
+  history: { plans: readonly Plan[]; logs: readonly Log[] },
+  from: CalendarDate,
+): Day[] {
   const logs = [...history.logs];
   return datesBetween(from, addDays(from, 6)).map((localDate) => {
     const day = dayOf({ plans: history.plans, logs }, localDate);

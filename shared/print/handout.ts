@@ -71,7 +71,8 @@ function exerciseMarkup(item: HandoutItem, index: number, language: Language) {
   const captions = pictures.length > 1 ? [words.start, words.end] : [];
   const isMirrored = item.side === "left" && exercise.mediaType === "demo";
   const figures = pictures.map(
-    (picture, at) => markup`<figure><img src="${picture}" alt=""><figcaption class="grey">${captions[at]}</figcaption></figure>`,
+    (picture, at) =>
+      markup`<figure><img src="${picture}" alt=""><figcaption class="grey">${captions[at]}</figcaption></figure>`,
   );
   // Empty lines are dropped, so that a note cannot grow past a page by them.
   const noteText = note?.replace(/\s*\n\s*/g, "\n");
@@ -94,9 +95,13 @@ function gridMarkup({ language, today, plan, items }: Handout) {
   const dates = datesBetween(first, last);
   const edge = (date: CalendarDate) => weekdayOf(date) === 1 && "monday";
   const boxes = (weekdays: Dose["weekdays"]) =>
-    dates.map((date) => markup`<td class="${edge(date)} ${weekdays?.includes(weekdayOf(date)) === false && "off"}"></td>`);
+    dates.map(
+      (date) =>
+        markup`<td class="${edge(date)} ${weekdays?.includes(weekdayOf(date)) === false && "off"}"></td>`,
+    );
   const heads = dates.map(
-    (date) => markup`<th class="${edge(date)}">${format.weekday(weekdayOf(date)).slice(0, 2)}<br><b>${Number(date.slice(8))}</b></th>`,
+    (date) =>
+      markup`<th class="${edge(date)}">${format.weekday(weekdayOf(date)).slice(0, 2)}<br><b>${Number(date.slice(8))}</b></th>`,
   );
   const rows = items.map(
     (item, at) =>
@@ -118,7 +123,9 @@ function inviteMarkup({ invite, language }: Handout) {
 export function handoutHtml(handout: Handout) {
   const { language, practice, plan, items } = handout;
   const [words, { date }] = [handoutWords[language], formats[language]];
-  const period = plan.endDate ? `${date(plan.startDate)} – ${date(plan.endDate)}` : words.from(date(plan.startDate));
+  const period = plan.endDate
+    ? `${date(plan.startDate)} – ${date(plan.endDate)}`
+    : words.from(date(plan.startDate));
   return markup`<!doctype html>
 <html lang="${language}"><head><meta charset="utf-8"><title>${plan.name}</title><style>${styles}</style></head><body>
 <header>

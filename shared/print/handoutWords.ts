@@ -28,7 +28,8 @@ export const handoutWords = {
     gridHintPlain: "Bringen Sie dieses Blatt zum nächsten Termin mit.",
     pain: "Schmerz, 0 (keiner) bis 10",
     invite: "Ihre Übungen auf dem Handy",
-    inviteHow: (address: string) => `Scannen Sie das Quadrat, oder öffnen Sie ${address} und geben Sie diesen Code ein:`,
+    inviteHow: (address: string) =>
+      `Scannen Sie das Quadrat, oder öffnen Sie ${address} und geben Sie diesen Code ein:`,
     validUntil: (date: string) => `Gültig bis ${date}`,
   },
 } satisfies Record<Language, unknown>;

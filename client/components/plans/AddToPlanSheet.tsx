@@ -26,13 +26,29 @@ export function AddToPlanSheet({ exerciseId, onClose }: { exerciseId: string; on
   const [patient, setPatient] = useState<Patient>();
   if (!exercise) return null;
   return (
-    <Sheet fill={!patient} title={patient ? t("plans.addTo.plan", { name: patient.name }) : t("plans.addTo.patient", { title: exercise.title })} onClose={onClose}>
+    <Sheet
+      fill={!patient}
+      title={
+        patient
+          ? t("plans.addTo.plan", { name: patient.name })
+          : t("plans.addTo.patient", { title: exercise.title })
+      }
+      onClose={onClose}
+    >
       {patient ? <Targets {...{ exercise, patient, onClose }} /> : <PatientChoice onChoose={setPatient} />}
     </Sheet>
   );
 }
 
-function Targets({ exercise, patient, onClose }: { exercise: Exercise; patient: Patient; onClose: () => void }) {
+function Targets({
+  exercise,
+  patient,
+  onClose,
+}: {
+  exercise: Exercise;
+  patient: Patient;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const plans = usePlans(patient);
@@ -47,7 +63,9 @@ function Targets({ exercise, patient, onClose }: { exercise: Exercise; patient: 
       const { items } = content;
       const present = items.find(({ exerciseId }) => exerciseId === exercise.id);
       if (present) itemId = present.id;
-      return present || !hasRoomFor(1, items) ? content : { ...content, items: [...items, newRow(exercise, lastDose, items, itemId)] };
+      return present || !hasRoomFor(1, items)
+        ? content
+        : { ...content, items: [...items, newRow(exercise, lastDose, items, itemId)] };
     });
     onClose();
     navigation.navigate("PlanEditor", { patientId: patient.id, planId: id, itemId });
@@ -67,7 +85,11 @@ function Targets({ exercise, patient, onClose }: { exercise: Exercise; patient: 
               <ListCard
                 key={id}
                 title={name}
-                facts={[t(`plans.status.${status}`), ...sizeFacts(items, t), items.some((item) => item.exerciseId === exercise.id) && t("plans.addTo.present")]}
+                facts={[
+                  t(`plans.status.${status}`),
+                  ...sizeFacts(items, t),
+                  items.some((item) => item.exerciseId === exercise.id) && t("plans.addTo.present"),
+                ]}
                 onPress={() => addTo(id)}
               />
             ))}

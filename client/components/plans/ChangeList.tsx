@@ -40,12 +40,18 @@ export function ChangeList({ changes }: { changes: readonly PlanChange[] }) {
         return [t(`plans.fields.${change.kind}`), `${shown(change.before)} → ${shown(change.after)}`];
       }
       case "added":
-        return [t("plans.change.added", { title: titleOf(change.exerciseId) }), doseText(change.dose, format.language)];
+        return [
+          t("plans.change.added", { title: titleOf(change.exerciseId) }),
+          doseText(change.dose, format.language),
+        ];
       case "removed":
         return [t("plans.change.removed", { title: titleOf(change.exerciseId) })];
       case "swapped":
         return [
-          t("plans.change.swapped", { before: titleOf(change.beforeExerciseId), title: titleOf(change.exerciseId) }),
+          t("plans.change.swapped", {
+            before: titleOf(change.beforeExerciseId),
+            title: titleOf(change.exerciseId),
+          }),
           doseText(change.dose, format.language),
         ];
       case "dose": {

@@ -15,28 +15,53 @@ import type { Patient } from "@shared/api/patients";
 import { fold } from "@shared/search/fold";
 
 /** A searchable list of patients that fills a sheet. */
-export function PatientChoice({ withArchived, onChoose }: { withArchived?: boolean; onChoose: (patient: Patient) => void }) {
+export function PatientChoice({
+  withArchived,
+  onChoose,
+}: {
+  withArchived?: boolean;
+  onChoose: (patient: Patient) => void;
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const isWide = useIsWide();
   const patients = usePatients();
   const [text, setText] = useState("");
   const query = useDeferredValue(text);
-  const offered = useMemo(() => patients.data?.filter(({ status }) => withArchived || status !== "archived") ?? [], [patients.data, withArchived]);
+  const offered = useMemo(
+    () => patients.data?.filter(({ status }) => withArchived || status !== "archived") ?? [],
+    [patients.data, withArchived],
+  );
   const found = offered.filter(({ name }) => fold(name).includes(fold(query)));
 
   return (
     <>
-      <SearchField label={t("plans.searchPatients")} autoFocus={isWide} value={text} onChangeText={setText} style={styles.search} />
+      <SearchField
+        label={t("plans.searchPatients")}
+        autoFocus={isWide}
+        value={text}
+        onChangeText={setText}
+        style={styles.search}
+      />
       <QueryState query={patients}>
         {() => (
           <List
             data={found}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
-              <ListCard title={item.name} facts={[item.birthDate && format.date(item.birthDate, "numeric")]} onPress={() => onChoose(item)} />
+              <ListCard
+                title={item.name}
+                facts={[item.birthDate && format.date(item.birthDate, "numeric")]}
+                onPress={() => onChoose(item)}
+              />
             )}
-            ListEmptyComponent={<EmptyState icon="users" title={t("plans.noPatient")} message={text ? t("plans.tryOtherWords") : undefined} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon="users"
+                title={t("plans.noPatient")}
+                message={text ? t("plans.tryOtherWords") : undefined}
+              />
+            }
           />
         )}
       </QueryState>

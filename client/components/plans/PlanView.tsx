@@ -47,7 +47,11 @@ export function PlanView({ patient, plan, today, onDeleted }: PlanViewProps) {
     showMenu({
       title: plan.name,
       items: [
-        hasRows && { label: t("plans.actions.saveTemplate"), icon: "bookmark", onPress: () => setSheet("template") },
+        hasRows && {
+          label: t("plans.actions.saveTemplate"),
+          icon: "bookmark",
+          onPress: () => setSheet("template"),
+        },
         actions.continue,
         actions.end,
         actions.remove,
@@ -65,7 +69,13 @@ export function PlanView({ patient, plan, today, onDeleted }: PlanViewProps) {
     <Screen
       title={plan.name}
       facts={[patient.name, periodText(plan, today, t, format)]}
-      actions={<IconButton icon="more-vertical" label={t("common.actionsFor", { name: plan.name })} onPress={openMenu} />}
+      actions={
+        <IconButton
+          icon="more-vertical"
+          label={t("common.actionsFor", { name: plan.name })}
+          onPress={openMenu}
+        />
+      }
       footer={footer}
     >
       <Stack row wrap gap="sm">
@@ -86,10 +96,23 @@ export function PlanView({ patient, plan, today, onDeleted }: PlanViewProps) {
         ))}
       </Card>
       {hasRows && plan.status !== "ended" && (
-        <Button compact variant="plain" icon="eye" label={t("plans.actions.preview")} onPress={() => setSheet("preview")} />
+        <Button
+          compact
+          variant="plain"
+          icon="eye"
+          label={t("plans.actions.preview")}
+          onPress={() => setSheet("preview")}
+        />
       )}
       <HistoryCard planId={plan.id} />
-      {sheet === "preview" && <PreviewSheet patient={patient} save={{ ...plan, status: "active" }} today={today} onClose={closeSheet} />}
+      {sheet === "preview" && (
+        <PreviewSheet
+          patient={patient}
+          save={{ ...plan, status: "active" }}
+          today={today}
+          onClose={closeSheet}
+        />
+      )}
       {sheet === "template" && <SaveTemplateSheet source={plan} onClose={closeSheet} />}
       {typeof sheet === "object" && <ExerciseSheet exerciseId={sheet.exerciseId} onClose={closeSheet} />}
     </Screen>

@@ -44,7 +44,11 @@ function Plans({ patient }: { patient: Patient }) {
   const openEditor = (planId: string) => navigation.navigate("PlanEditor", { patientId: patient.id, planId });
 
   const card = (plan: Plan) => (
-    <PlanCard key={plan.id} {...{ patient, plan, today }} hasUnsavedEdits={drafts.some(({ id }) => id === plan.id)} />
+    <PlanCard
+      key={plan.id}
+      {...{ patient, plan, today }}
+      hasUnsavedEdits={drafts.some(({ id }) => id === plan.id)}
+    />
   );
 
   function list(all: Plan[]) {
@@ -61,7 +65,11 @@ function Plans({ patient }: { patient: Patient }) {
         {ended.length > 0 && <SectionTitle caps title={t("plans.earlier")} />}
         {ended.slice(0, endedCount).map(card)}
         {ended.length > endedCount && (
-          <Button variant="plain" label={t("common.showMore")} onPress={() => setEndedCount(endedCount + ENDED_PER_TAP)} />
+          <Button
+            variant="plain"
+            label={t("common.showMore")}
+            onPress={() => setEndedCount(endedCount + ENDED_PER_TAP)}
+          />
         )}
         {plans.isUnknown && <Notice tone="neutral" icon="wifi-off" message={t("plans.notOnDevice")} />}
       </>
@@ -72,13 +80,30 @@ function Plans({ patient }: { patient: Patient }) {
     <Stack>
       {patient.status !== "archived" && (
         <Stack row wrap gap="sm">
-          <Button compact icon="plus" label={t("plans.new")} onPress={() => openEditor(newId())} style={styles.button} />
-          <Button compact variant="secondary" icon="layers" label={t("plans.start.short")} onPress={() => setChoosing(true)} style={styles.button} />
+          <Button
+            compact
+            icon="plus"
+            label={t("plans.new")}
+            onPress={() => openEditor(newId())}
+            style={styles.button}
+          />
+          <Button
+            compact
+            variant="secondary"
+            icon="layers"
+            label={t("plans.start.short")}
+            onPress={() => setChoosing(true)}
+            style={styles.button}
+          />
         </Stack>
       )}
       <QueryState query={plans}>{list}</QueryState>
       {isChoosing && (
-        <StartFromSheet patient={patient} onClose={() => setChoosing(false)} onChoose={(copy) => openEditor(startDraft(patient.id, today, copy))} />
+        <StartFromSheet
+          patient={patient}
+          onClose={() => setChoosing(false)}
+          onChoose={(copy) => openEditor(startDraft(patient.id, today, copy))}
+        />
       )}
     </Stack>
   );

@@ -1,14 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card } from "@/components/Card";
 import { Chip, ChipRow } from "@/components/Chip";
-import { ExerciseSheet } from "@/components/exercises/ExerciseSheet";
 import { Notice } from "@/components/Notice";
 import { Sheet } from "@/components/Sheet";
 import { Stack } from "@/components/Stack";
-import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
+import { DayList } from "@/components/today/DayList";
 import { useLogbook } from "@/hooks/useCompletions";
 import { useFormat } from "@/hooks/useFormat";
 import { previewSave, usePlans } from "@/hooks/usePlans";
@@ -19,8 +17,6 @@ import { laterOf } from "@shared/dates";
 import type { PlanSave } from "@shared/plans/applySave";
 import { overlappedPlan, contentOf } from "@shared/plans/content";
 import { weekAhead } from "@shared/plans/weekAhead";
-
-import { ItemRow } from "./ItemRow";
 
 interface PreviewSheetProps {
   patient: Patient;
@@ -36,9 +32,10 @@ export function PreviewSheet({ patient, save, today, onClose }: PreviewSheetProp
   const plans = usePlans(patient).data ?? [];
   const logs = useLogbook(patient.id).data?.logs ?? [];
   const [dayIndex, setDayIndex] = useState(0);
-  const [exerciseId, setExerciseId] = useState<string>();
 
-  const { plan, refusal } = planInput.safeParse(save).success ? previewSave(patient, save) : { plan: undefined, refusal: "invalid_request" as const };
+  const { plan, refusal } = planInput.safeParse(save).success
+    ? previewSave(patient, save)
+    : { plan: undefined, refusal: "invalid_request" as const };
   const replaced = overlappedPlan(save.id, contentOf(save), plans, today);
   const others = plans.filter((other) => other.id !== save.id && other !== replaced);
   const days = plan ? weekAhead({ plans: [plan, ...others], logs }, laterOf(today, plan.startDate)) : [];
@@ -50,33 +47,34 @@ export function PreviewSheet({ patient, save, today, onClose }: PreviewSheetProp
       {refusal && <Notice tone="error" message={errorCodeText(refusal)} />}
       <ChipRow label={t("plans.preview.days")}>
         {days.map(({ date }, at) => (
-          <Chip key={date} label={format.day(date, today)} selected={at === dayIndex} onPress={() => setDayIndex(at)} />
+          <Chip
+            key={date}
+            label={format.day(date, today)}
+            selected={at === dayIndex}
+            onPress={() => setDayIndex(at)}
+          />
         ))}
       </ChipRow>
       {day && (
         <Text variant="section" heading={3}>
           {due.length > 0
-            ? [t("plans.exercises", { count: due.length }), day.minutesLeft > 0 && t("plans.preview.minutes", { count: day.minutesLeft })].filter(Boolean).join(" · ")
+            ? [
+                t("plans.exercises", { count: due.length }),
+                day.minutesLeft > 0 && t("plans.preview.minutes", { count: day.minutesLeft }),
+              ]
+                .filter(Boolean)
+                .join(" · ")
             : t("plans.preview.rest")}
         </Text>
       )}
-      {due.length > 0 && (
-        <Card flush>
-          {due.map(({ item, news, state, plan: own }, at) => (
-            <ItemRow key={item.itemId} item={item} divider={at > 0} onPress={() => setExerciseId(item.exerciseId)}>
-              <Stack row wrap gap="xs">
-                {news && <Tag tone="accent" label={t(`plans.news.${news}`)} />}
-                {state === "done" && <Tag tone="success" icon="check" label={t("common.done")} />}
-                {own.id !== save.id && <Tag label={own.name} />}
-              </Stack>
-            </ItemRow>
-          ))}
-        </Card>
+      {day && (
+        <Stack>
+          <DayList day={day} />
+        </Stack>
       )}
       <Text variant="detail" color="secondary">
         {t("plans.preview.hint")}
       </Text>
-      {exerciseId && <ExerciseSheet exerciseId={exerciseId} onClose={() => setExerciseId(undefined)} />}
     </Sheet>
   );
 }

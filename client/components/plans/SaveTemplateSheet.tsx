@@ -24,7 +24,10 @@ export function SaveTemplateSheet({ source, onClose }: { source: PlanContent; on
     if (isSaving) return;
     setSaving(true);
     try {
-      await saveTemplate(newId(), { name, items: copyRows(source.items, { notes: keepsNotes, sides: false }, newId) });
+      await saveTemplate(newId(), {
+        name,
+        items: copyRows(source.items, { notes: keepsNotes, sides: false }, newId),
+      });
       onClose();
       toast.success(t("plans.saved.template"));
     } catch (refusal) {
@@ -34,7 +37,11 @@ export function SaveTemplateSheet({ source, onClose }: { source: PlanContent; on
   }
 
   return (
-    <Sheet title={t("plans.actions.saveTemplate")} onClose={onClose} footer={<Button label={t("plans.templates.save")} loading={isSaving} onPress={() => void save()} />}>
+    <Sheet
+      title={t("plans.actions.saveTemplate")}
+      onClose={onClose}
+      footer={<Button label={t("plans.templates.save")} loading={isSaving} onPress={() => void save()} />}
+    >
       <TextField
         label={t("plans.templates.name")}
         hint={t("plans.templates.nameHint")}
@@ -46,7 +53,12 @@ export function SaveTemplateSheet({ source, onClose }: { source: PlanContent; on
         onSubmitEditing={() => void save()}
       />
       {source.items.some((row) => row.note) && (
-        <Toggle label={t("plans.templates.keepNotes")} hint={t("plans.templates.keepNotesHint")} value={keepsNotes} onChange={setKeepsNotes} />
+        <Toggle
+          label={t("plans.templates.keepNotes")}
+          hint={t("plans.templates.keepNotesHint")}
+          value={keepsNotes}
+          onChange={setKeepsNotes}
+        />
       )}
     </Sheet>
   );

@@ -48,7 +48,11 @@ export function StartFromSheet({ patient, exceptPlanId, onChoose, onClose }: Sta
 
   // Another patient's plan may carry their name, so that stays behind with their notes.
   const copyPlan = ({ patientId, name, items }: Plan) =>
-    choose(patientId === patient.id ? { name, items: copyRows(items, everything, newId) } : { items: copyRows(items, { notes: false, sides: false }, newId) });
+    choose(
+      patientId === patient.id
+        ? { name, items: copyRows(items, everything, newId) }
+        : { items: copyRows(items, { notes: false, sides: false }, newId) },
+    );
 
   return (
     <Sheet fill title={t("plans.start.title")} onClose={onClose}>
@@ -62,7 +66,12 @@ export function StartFromSheet({ patient, exceptPlanId, onChoose, onClose }: Sta
       </View>
       {source === "templates" && (
         <QueryState query={templates}>
-          {(all) => <TemplateList templates={all} onPress={({ name, items }) => choose({ name, items: copyRows(items, everything, newId) })} />}
+          {(all) => (
+            <TemplateList
+              templates={all}
+              onPress={({ name, items }) => choose({ name, items: copyRows(items, everything, newId) })}
+            />
+          )}
         </QueryState>
       )}
       {source === "own" && <PlanChoice patient={patient} exceptPlanId={exceptPlanId} onChoose={copyPlan} />}
@@ -70,7 +79,13 @@ export function StartFromSheet({ patient, exceptPlanId, onChoose, onClose }: Sta
       {source === "other" && other && (
         <>
           <View style={[styles.gutter, styles.chosen]}>
-            <Button compact variant="plain" icon="arrow-left" label={other.name} onPress={() => setOther(undefined)} />
+            <Button
+              compact
+              variant="plain"
+              icon="arrow-left"
+              label={other.name}
+              onPress={() => setOther(undefined)}
+            />
             <Text variant="detail" color="secondary">
               {t("plans.start.otherHint")}
             </Text>
@@ -82,7 +97,15 @@ export function StartFromSheet({ patient, exceptPlanId, onChoose, onClose }: Sta
   );
 }
 
-function PlanChoice({ patient, exceptPlanId, onChoose }: { patient: Patient; exceptPlanId?: string; onChoose: (plan: Plan) => void }) {
+function PlanChoice({
+  patient,
+  exceptPlanId,
+  onChoose,
+}: {
+  patient: Patient;
+  exceptPlanId?: string;
+  onChoose: (plan: Plan) => void;
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const titleOf = useExerciseTitles();
@@ -94,13 +117,23 @@ function PlanChoice({ patient, exceptPlanId, onChoose }: { patient: Patient; exc
           data={all.filter(({ id, items }) => id !== exceptPlanId && items.length > 0)}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
-            <ListCard title={item.name} facts={[t(`plans.status.${item.status}`), periodText(item, plans.today, t, format)]} onPress={() => onChoose(item)}>
+            <ListCard
+              title={item.name}
+              facts={[t(`plans.status.${item.status}`), periodText(item, plans.today, t, format)]}
+              onPress={() => onChoose(item)}
+            >
               <Text variant="detail" numberOfLines={2}>
                 {item.items.map(({ exerciseId }) => titleOf(exerciseId)).join(", ")}
               </Text>
             </ListCard>
           )}
-          ListEmptyComponent={<EmptyState icon="clipboard" title={t("plans.start.noPlan")} message={plans.isUnknown ? t("plans.notOnDevice") : undefined} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon="clipboard"
+              title={t("plans.start.noPlan")}
+              message={plans.isUnknown ? t("plans.notOnDevice") : undefined}
+            />
+          }
         />
       )}
     </QueryState>

@@ -28,14 +28,23 @@ interface TemplateListProps {
   header?: ReactElement;
 }
 
-export function TemplateList({ templates, onPress, menu, wrap = (_template, card) => card, header }: TemplateListProps) {
+export function TemplateList({
+  templates,
+  onPress,
+  menu,
+  wrap = (_template, card) => card,
+  header,
+}: TemplateListProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const titleOf = useExerciseTitles();
   const [text, setText] = useState("");
   const found = useTemplateSearch(templates, useDeferredValue(text));
   const [own, starters] = [found.filter((template) => !isStarter(template)), found.filter(isStarter)];
-  const lines = [...(own.length > 0 ? (["own", ...own] as const) : []), ...(starters.length > 0 ? (["starters", ...starters] as const) : [])];
+  const lines = [
+    ...(own.length > 0 ? (["own", ...own] as const) : []),
+    ...(starters.length > 0 ? (["starters", ...starters] as const) : []),
+  ];
   const best = own[0] ?? starters[0];
 
   function renderLine({ item }: { item: (typeof lines)[number] }) {
@@ -84,7 +93,13 @@ export function TemplateList({ templates, onPress, menu, wrap = (_template, card
         getItemType={(line) => typeof line}
         renderItem={renderLine}
         ListHeaderComponent={header}
-        ListEmptyComponent={<EmptyState icon="search" title={t("plans.templates.noMatch")} message={t(text ? "plans.tryOtherWords" : "common.notOnDevice")} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title={t("plans.templates.noMatch")}
+            message={t(text ? "plans.tryOtherWords" : "common.notOnDevice")}
+          />
+        }
       />
     </>
   );

@@ -34,7 +34,10 @@ export function TemplateSheet({ template, onEdit, onClose }: TemplateSheetProps)
   function startFor({ id, timeZone }: Patient) {
     const copy = { name, items: copyRows(items, { notes: true, sides: true }, newId) };
     onClose();
-    navigation.navigate("PlanEditor", { patientId: id, planId: startDraft(id, currentDateIn(timeZone), copy) });
+    navigation.navigate("PlanEditor", {
+      patientId: id,
+      planId: startDraft(id, currentDateIn(timeZone), copy),
+    });
   }
 
   if (isChoosing) {
@@ -48,7 +51,12 @@ export function TemplateSheet({ template, onEdit, onClose }: TemplateSheetProps)
   const footer = (
     <>
       <Button label={t("plans.templates.use")} onPress={() => setChoosing(true)} />
-      <Button compact variant="secondary" label={t(isStarter(template) ? "plans.templates.adapt" : "common.edit")} onPress={onEdit} />
+      <Button
+        compact
+        variant="secondary"
+        label={t(isStarter(template) ? "plans.templates.adapt" : "common.edit")}
+        onPress={onEdit}
+      />
     </>
   );
   return (
@@ -56,7 +64,12 @@ export function TemplateSheet({ template, onEdit, onClose }: TemplateSheetProps)
       {isStarter(template) && <Notice tone="neutral" message={t("plans.templates.startersHint")} />}
       <Card flush>
         {items.map((item, at) => (
-          <ItemRow key={item.id} item={item} divider={at > 0} onPress={() => setExerciseId(item.exerciseId)} />
+          <ItemRow
+            key={item.id}
+            item={item}
+            divider={at > 0}
+            onPress={() => setExerciseId(item.exerciseId)}
+          />
         ))}
       </Card>
       {exerciseId && <ExerciseSheet exerciseId={exerciseId} onClose={() => setExerciseId(undefined)} />}

@@ -34,10 +34,16 @@ export function startDraft(patientId: string, today: string, copy: Copy) {
 /** Begins the plan that follows this one, with any `edits` that came too late for it. */
 export function continueAsDraft(plan: Plan, today: string, edits?: PlanContent) {
   const items = edits?.items.map((row, order) => ({ ...row, order, planId: plan.id, lastChange: null }));
-  const next = continuationOf({ ...plan, name: edits?.name ?? plan.name, items: items ?? plan.items }, today, newId);
+  const next = continuationOf(
+    { ...plan, name: edits?.name ?? plan.name, items: items ?? plan.items },
+    today,
+    newId,
+  );
   const content = contentOf(next);
   const isSaved = (id: string | null) => plan.items.some((item) => item.id === id);
-  content.items = content.items.map((row) => (isSaved(row.replacesItemId) ? row : { ...row, replacesItemId: null }));
+  content.items = content.items.map((row) =>
+    isSaved(row.replacesItemId) ? row : { ...row, replacesItemId: null },
+  );
   putDraft({ id: next.id, patientId: plan.patientId, base: blankPlan(today), content });
   return next.id;
 }

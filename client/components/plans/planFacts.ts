@@ -9,8 +9,14 @@ export const sizeFacts = (items: readonly DoseInput[], t: TFunction) => [
   ...(items.length > 0 ? [t("plans.minutes", { count: estimatedMinutes(items) })] : []),
 ];
 
-export function periodText(plan: Pick<Plan, "startDate" | "endDate">, today: string, t: TFunction, format: Format) {
-  const date = (value: string) => format.date(value, value.slice(0, 4) === today.slice(0, 4) ? "short" : "medium");
+export function periodText(
+  plan: Pick<Plan, "startDate" | "endDate">,
+  today: string,
+  t: TFunction,
+  format: Format,
+) {
+  const date = (value: string) =>
+    format.date(value, value.slice(0, 4) === today.slice(0, 4) ? "short" : "medium");
   if (plan.endDate) return `${date(plan.startDate)} – ${date(plan.endDate)}`;
   return t("plans.from", { date: date(plan.startDate) });
 }

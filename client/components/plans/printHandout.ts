@@ -16,13 +16,21 @@ import { handoutWords } from "@shared/print/handoutWords";
 
 function picturePathsOf({ mediaPath, mediaType }: Pick<Exercise, "mediaPath" | "mediaType">) {
   if (!mediaPath || mediaType === "video") return [];
-  return mediaType === "demo" ? [demoStillPath(mediaPath, "start"), demoStillPath(mediaPath, "end")] : [mediaPath];
+  return mediaType === "demo"
+    ? [demoStillPath(mediaPath, "start"), demoStillPath(mediaPath, "end")]
+    : [mediaPath];
 }
 
 function inviteOf({ status, inviteCode, inviteExpiresAt, timeZone }: Patient): Handout["invite"] {
-  if (status !== "invited" || !inviteCode || !inviteExpiresAt || Date.parse(inviteExpiresAt) < Date.now()) return null;
+  if (status !== "invited" || !inviteCode || !inviteExpiresAt || Date.parse(inviteExpiresAt) < Date.now())
+    return null;
   const address = getServerAddress();
-  return { code: inviteCode, address, link: `${address}/app/join/${inviteCode}`, validUntil: localDateAt(inviteExpiresAt, timeZone) };
+  return {
+    code: inviteCode,
+    address,
+    link: `${address}/app/join/${inviteCode}`,
+    validUntil: localDateAt(inviteExpiresAt, timeZone),
+  };
 }
 
 interface HandoutInput {
@@ -39,7 +47,13 @@ export async function printHandout({ practice, patient, plan, today, language }:
   toast.info(t("plans.handout.preparing"));
   const [exercises, logo] = await Promise.all([loadExercises(language), inlinePicture(practice.logoPath)]);
   let lacksPictures = Boolean(practice.logoPath) && !logo;
-  const unknown = { title: t("plans.unknownExercise", { lng: language }), instructions: "", cue: "", mediaPath: null, mediaType: null };
+  const unknown = {
+    title: t("plans.unknownExercise", { lng: language }),
+    instructions: "",
+    cue: "",
+    mediaPath: null,
+    mediaType: null,
+  };
   const items = await Promise.all(
     plan.items.map(async (item) => {
       const exercise = exercises.get(item.exerciseId) ?? unknown;
@@ -51,10 +65,25 @@ export async function printHandout({ practice, patient, plan, today, language }:
   const invite = inviteOf(patient);
   hideToast();
 
-  const gaps = [lacksPictures && t("plans.handout.noPictures"), patient.status === "invited" && !invite && t("plans.handout.noCode")].filter(Boolean);
-  const question = { title: t("plans.handout.incomplete"), message: gaps.join(" "), confirmLabel: t("plans.handout.anyway") };
+  const gaps = [
+    lacksPictures && t("plans.handout.noPictures"),
+    patient.status === "invited" && !invite && t("plans.handout.noCode"),
+  ].filter(Boolean);
+  const question = {
+    title: t("plans.handout.incomplete"),
+    message: gaps.join(" "),
+    confirmLabel: t("plans.handout.anyway"),
+  };
   if (gaps.length > 0 && !(await confirm(question))) return;
 
-  const html = handoutHtml({ language, today, practice: { ...practice, logo }, patientName: patient.name, plan, items, invite });
+  const html = handoutHtml({
+    language,
+    today,
+    practice: { ...practice, logo },
+    patientName: patient.name,
+    plan,
+    items,
+    invite,
+  });
   await printHtml({ html, name: `${handoutWords[language].fileName} ${today}` });
 }

@@ -33,7 +33,8 @@ export function usePlanActions(patient: Patient, plan: Plan, today: string, onDe
       items: [ownLanguage, ...languages.filter((other) => other !== ownLanguage)].map((language) => ({
         label: t(`plans.handout.in.${language}`),
         icon: "printer",
-        onPress: () => practice && void printHandout({ practice, patient, plan, today, language }).catch(showFailure),
+        onPress: () =>
+          practice && void printHandout({ practice, patient, plan, today, language }).catch(showFailure),
       })),
     });
 
@@ -45,7 +46,14 @@ export function usePlanActions(patient: Patient, plan: Plan, today: string, onDe
   }
 
   async function remove() {
-    if (!(await confirm({ title: t("plans.deleteTitle", { name }), confirmLabel: t("common.delete"), danger: true }))) return;
+    if (
+      !(await confirm({
+        title: t("plans.deleteTitle", { name }),
+        confirmLabel: t("common.delete"),
+        danger: true,
+      }))
+    )
+      return;
     onDeleted?.();
     await deleteDraft(plan);
     dropDraft(plan.id);
@@ -54,10 +62,32 @@ export function usePlanActions(patient: Patient, plan: Plan, today: string, onDe
   const offer = (when: boolean, item: MenuItem) => (when ? item : undefined);
   return {
     openEditor,
-    edit: offer(isOpen && status !== "ended", { label: t("common.edit"), icon: "edit-2", onPress: () => openEditor(plan.id) }),
-    handout: offer(plan.items.length > 0, { label: t("plans.actions.handout"), icon: "printer", onPress: chooseLanguage }),
-    continue: offer(isOpen && status !== "draft", { label: t("plans.actions.continue"), icon: "copy", onPress: () => openEditor(continueAsDraft(plan, today)) }),
-    end: offer(status === "active", { label: t("plans.actions.end"), icon: "stop-circle", danger: true, onPress: () => void end().catch(showFailure) }),
-    remove: offer(status === "draft", { label: t("plans.actions.deleteDraft"), icon: "trash-2", danger: true, onPress: () => void remove().catch(showFailure) }),
+    edit: offer(isOpen && status !== "ended", {
+      label: t("common.edit"),
+      icon: "edit-2",
+      onPress: () => openEditor(plan.id),
+    }),
+    handout: offer(plan.items.length > 0, {
+      label: t("plans.actions.handout"),
+      icon: "printer",
+      onPress: chooseLanguage,
+    }),
+    continue: offer(isOpen && status !== "draft", {
+      label: t("plans.actions.continue"),
+      icon: "copy",
+      onPress: () => openEditor(continueAsDraft(plan, today)),
+    }),
+    end: offer(status === "active", {
+      label: t("plans.actions.end"),
+      icon: "stop-circle",
+      danger: true,
+      onPress: () => void end().catch(showFailure),
+    }),
+    remove: offer(status === "draft", {
+      label: t("plans.actions.deleteDraft"),
+      icon: "trash-2",
+      danger: true,
+      onPress: () => void remove().catch(showFailure),
+    }),
   };
 }

@@ -22,7 +22,8 @@ export function useTemplateSearch(templates: Template[], text: string) {
   );
   return useMemo(() => {
     const words = wordsOf(fold(text));
-    const matching = (field: "name" | "all") => keys.filter((key) => words.every((word) => key[field].includes(word)));
+    const matching = (field: "name" | "all") =>
+      keys.filter((key) => words.every((word) => key[field].includes(word)));
     return [...new Set([...matching("name"), ...matching("all")])].map(({ template }) => template);
   }, [keys, text]);
 }

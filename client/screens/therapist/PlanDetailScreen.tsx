@@ -15,9 +15,17 @@ export default function PlanDetailScreen({ route, navigation }: ScreenProps<"Pla
   const plans = usePlans({ id: patientId, timeZone: patient.data?.timeZone });
   const plan = plans.data?.find(({ id }) => id === planId);
 
-  if (patient.data && plan) return <PlanView patient={patient.data} plan={plan} today={plans.today} onDeleted={navigation.goBack} />;
+  if (patient.data && plan)
+    return <PlanView patient={patient.data} plan={plan} today={plans.today} onDeleted={navigation.goBack} />;
 
-  const missing = () => <EmptyState icon="clipboard" tone="neutral" title={t("plans.notFound")} message={t(plans.isUnknown ? "common.notOnDevice" : "plans.notFoundHint")} />;
+  const missing = () => (
+    <EmptyState
+      icon="clipboard"
+      tone="neutral"
+      title={t("plans.notFound")}
+      message={t(plans.isUnknown ? "common.notOnDevice" : "plans.notFoundHint")}
+    />
+  );
   return (
     <Screen title={t("plans.one")}>
       <QueryState query={patient}>{() => <QueryState query={plans}>{missing}</QueryState>}</QueryState>

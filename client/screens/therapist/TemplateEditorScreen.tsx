@@ -51,8 +51,18 @@ export default function TemplateEditorScreen({ route, navigation }: ScreenProps<
       {...{ title, draft, saving }}
       facts={[t("plans.templates.one"), draft.isDirty && t("plans.editor.autosaved")]}
       fields={<NameField draft={draft} error={saving.problems.name} />}
-      menu={() => [{ label: t("plans.actions.discard"), icon: "trash-2", danger: true, onPress: () => void discard() }]}
-      footer={<Button icon="check" label={t("plans.templates.save")} loading={saving.isSaving} disabled={content.items.length === 0} onPress={() => void save()} />}
+      menu={() => [
+        { label: t("plans.actions.discard"), icon: "trash-2", danger: true, onPress: () => void discard() },
+      ]}
+      footer={
+        <Button
+          icon="check"
+          label={t("plans.templates.save")}
+          loading={saving.isSaving}
+          disabled={content.items.length === 0}
+          onPress={() => void save()}
+        />
+      }
     />
   );
 }

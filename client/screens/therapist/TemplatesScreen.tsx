@@ -36,7 +36,10 @@ export default function TemplatesScreen({ navigation }: ScreenProps<"Templates">
   }
 
   async function remove(template: Template) {
-    const question = { title: t("plans.deleteTitle", { name: template.name }), message: t("plans.templates.deleteMessage") };
+    const question = {
+      title: t("plans.deleteTitle", { name: template.name }),
+      message: t("plans.templates.deleteMessage"),
+    };
     if (!(await confirm({ ...question, confirmLabel: t("common.delete"), danger: true }))) return;
     await deleteTemplate(template);
     dropDraft(template.id);
@@ -62,7 +65,11 @@ export default function TemplatesScreen({ navigation }: ScreenProps<"Templates">
   );
 
   return (
-    <Screen title={t("common.nav.Templates")} scroll={false} add={{ label: t("plans.templates.new"), onPress: () => edit(newId()) }}>
+    <Screen
+      title={t("common.nav.Templates")}
+      scroll={false}
+      add={{ label: t("plans.templates.new"), onPress: () => edit(newId()) }}
+    >
       <QueryState query={templates}>
         {(all) => (
           <TemplateList
@@ -78,7 +85,13 @@ export default function TemplatesScreen({ navigation }: ScreenProps<"Templates">
           />
         )}
       </QueryState>
-      {shown && <TemplateSheet template={shown} onEdit={() => (isStarter(shown) ? editCopy(shown) : edit(shown.id))} onClose={() => setShown(undefined)} />}
+      {shown && (
+        <TemplateSheet
+          template={shown}
+          onEdit={() => (isStarter(shown) ? editCopy(shown) : edit(shown.id))}
+          onClose={() => setShown(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -11,17 +11,30 @@ import { commonValue, type PlanRow } from "@shared/plans/content";
 import { FrequencyFields, SideField } from "./DoseFields";
 import type { RowActions } from "./useRowActions";
 
-export function AllRowsSheet({ rows, actions, onClose }: { rows: PlanRow[]; actions: RowActions; onClose: () => void }) {
+export function AllRowsSheet({
+  rows,
+  actions,
+  onClose,
+}: {
+  rows: PlanRow[];
+  actions: RowActions;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   const { byId } = useExercises();
   const hasSide = (row: PlanRow) => row.side !== null || Boolean(byId.get(row.exerciseId)?.oneSided);
   const sided = rows.filter(hasSide);
-  const common = <Key extends keyof Dose>(key: Key, among = rows) => commonValue(among.map((row) => row[key]));
+  const common = <Key extends keyof Dose>(key: Key, among = rows) =>
+    commonValue(among.map((row) => row[key]));
   const change = (dose: Partial<Dose>, applies = (_row: PlanRow) => true) =>
     actions.editRows((all) => all.map((row) => (applies(row) ? { ...row, ...dose } : row)));
 
   return (
-    <Sheet title={t("plans.editor.allTitle")} onClose={onClose} footer={<Button label={t("common.done")} onPress={onClose} />}>
+    <Sheet
+      title={t("plans.editor.allTitle")}
+      onClose={onClose}
+      footer={<Button label={t("common.done")} onPress={onClose} />}
+    >
       {sided.length > 0 && (
         <SideField
           dose={{ side: common("side", sided) }}
@@ -29,7 +42,10 @@ export function AllRowsSheet({ rows, actions, onClose }: { rows: PlanRow[]; acti
           onChange={(dose) => change(dose, hasSide)}
         />
       )}
-      <FrequencyFields dose={{ perWeek: common("perWeek"), weekdays: common("weekdays") }} onChange={change} />
+      <FrequencyFields
+        dose={{ perWeek: common("perWeek"), weekdays: common("weekdays") }}
+        onChange={change}
+      />
       <Field label={t("plans.dose.timesPerDay")}>
         <SegmentedControl
           label={t("plans.dose.timesPerDay")}

@@ -46,7 +46,17 @@ interface BuilderProps {
 }
 
 /** The editor of plans and templates: picker and rows in turn on a phone, side by side when wide. */
-export function Builder({ title, facts, draft, saving, menu, fields, footer, onStartFrom, itemId }: BuilderProps) {
+export function Builder({
+  title,
+  facts,
+  draft,
+  saving,
+  menu,
+  fields,
+  footer,
+  onStartFrom,
+  itemId,
+}: BuilderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
@@ -61,12 +71,21 @@ export function Builder({ title, facts, draft, saving, menu, fields, footer, onS
   const sheetRow = rows.find(({ id }) => id === sheet?.rowId);
 
   // Through a string, so that a changed dose or order leaves the picker alone.
-  const chosen = rows.map((row) => row.exerciseId).sort().join();
+  const chosen = rows
+    .map((row) => row.exerciseId)
+    .sort()
+    .join();
   const selectedIds = useMemo(() => (chosen ? chosen.split(",") : []), [chosen]);
   const picker = <Picker onPick={actions.toggle} selectedIds={selectedIds} autoFocus={isWide && !itemId} />;
-  const startFrom = onStartFrom && ({ label: t("plans.start.action"), icon: "layers", variant: "secondary", onPress: onStartFrom } as const);
+  const startFrom =
+    onStartFrom &&
+    ({ label: t("plans.start.action"), icon: "layers", variant: "secondary", onPress: onStartFrom } as const);
   const more = (
-    <IconButton icon="more-vertical" label={t("common.actionsFor", { name: title })} onPress={() => showMenu({ title, items: menu() })} />
+    <IconButton
+      icon="more-vertical"
+      label={t("common.actionsFor", { name: title })}
+      onPress={() => showMenu({ title, items: menu() })}
+    />
   );
 
   function review() {
@@ -80,13 +99,23 @@ export function Builder({ title, facts, draft, saving, menu, fields, footer, onS
       rows.length > 0 ? (
         <>
           <Tray rows={rows} actions={actions} />
-          <Button label={t("plans.editor.review", { count: rows.length })} icon="arrow-right" onPress={review} />
+          <Button
+            label={t("plans.editor.review", { count: rows.length })}
+            icon="arrow-right"
+            onPress={review}
+          />
         </>
       ) : (
         startFrom && <Button {...startFrom} />
       );
     return (
-      <Screen title={title} facts={facts} scroll={false} back={startedEmpty ? undefined : review} footer={tray}>
+      <Screen
+        title={title}
+        facts={facts}
+        scroll={false}
+        back={startedEmpty ? undefined : review}
+        footer={tray}
+      >
         {picker}
       </Screen>
     );
@@ -96,7 +125,12 @@ export function Builder({ title, facts, draft, saving, menu, fields, footer, onS
     <>
       {saving.hasConflict && (
         <Notice tone="error" message={t("plans.conflict.notice")}>
-          <Button compact variant="secondary" label={t("plans.conflict.compare")} onPress={() => saving.setComparing(true)} />
+          <Button
+            compact
+            variant="secondary"
+            label={t("plans.conflict.compare")}
+            onPress={() => saving.setComparing(true)}
+          />
         </Notice>
       )}
       {fields}
@@ -104,7 +138,15 @@ export function Builder({ title, facts, draft, saving, menu, fields, footer, onS
         <SectionTitle
           caps
           title={sizeFacts(rows, t).join(" · ")}
-          action={<Button compact variant="plain" icon="sliders" label={t("plans.editor.all")} onPress={() => setSheet({ kind: "all" })} />}
+          action={
+            <Button
+              compact
+              variant="plain"
+              icon="sliders"
+              label={t("plans.editor.all")}
+              onPress={() => setSheet({ kind: "all" })}
+            />
+          }
         />
       )}
     </>
@@ -112,13 +154,39 @@ export function Builder({ title, facts, draft, saving, menu, fields, footer, onS
   const below = !isWide ? (
     <Button variant="dashed" icon="plus" label={t("plans.editor.add")} onPress={() => setPicking(true)} />
   ) : (
-    rows.length === 0 && <EmptyState icon="list" title={t("plans.editor.emptyTitle")} message={t("plans.editor.emptyHint")} action={startFrom} />
+    rows.length === 0 && (
+      <EmptyState
+        icon="list"
+        title={t("plans.editor.emptyTitle")}
+        message={t("plans.editor.emptyHint")}
+        action={startFrom}
+      />
+    )
   );
   const pane = <PlanPane {...{ rows, shownRowId, actions, above, below }} onOpen={setSheet} />;
-  const add = !isWide && <IconButton icon="plus" color="accentText" label={t("plans.editor.openLibrary")} onPress={() => setPicking(true)} />;
+  const add = !isWide && (
+    <IconButton
+      icon="plus"
+      color="accentText"
+      label={t("plans.editor.openLibrary")}
+      onPress={() => setPicking(true)}
+    />
+  );
 
   return (
-    <Screen title={title} facts={facts} scroll={false} width={isWide ? "full" : "readable"} actions={<>{add}{more}</>} footer={!isWide && footer}>
+    <Screen
+      title={title}
+      facts={facts}
+      scroll={false}
+      width={isWide ? "full" : "readable"}
+      actions={
+        <>
+          {add}
+          {more}
+        </>
+      }
+      footer={!isWide && footer}
+    >
       {isWide ? (
         <View style={styles.panes}>
           <View style={styles.plan}>
@@ -132,10 +200,19 @@ export function Builder({ title, facts, draft, saving, menu, fields, footer, onS
       )}
       {sheet?.kind === "all" && <AllRowsSheet rows={rows} actions={actions} onClose={closeSheet} />}
       {sheet?.kind === "dose" && sheetRow && (
-        <DoseSheet row={sheetRow} exercise={byId.get(sheetRow.exerciseId)} onChange={(dose) => actions.change(sheetRow.id, dose)} onClose={closeSheet} />
+        <DoseSheet
+          row={sheetRow}
+          exercise={byId.get(sheetRow.exerciseId)}
+          onChange={(dose) => actions.change(sheetRow.id, dose)}
+          onClose={closeSheet}
+        />
       )}
       {sheet?.kind === "swap" && sheetRow && (
-        <SwapSheet row={sheetRow} onSwap={(exercise) => actions.swap(sheetRow, exercise)} onClose={closeSheet} />
+        <SwapSheet
+          row={sheetRow}
+          onSwap={(exercise) => actions.swap(sheetRow, exercise)}
+          onClose={closeSheet}
+        />
       )}
       {saving.isComparing && <ConflictSheet draft={draft} onClose={() => saving.setComparing(false)} />}
     </Screen>

@@ -23,9 +23,22 @@ export function ConflictSheet({ draft, onClose }: { draft: OpenDraft; onClose: (
 
   const footer = (
     <>
-      <Button label={t("plans.conflict.combine")} onPress={() => choose(mergeContent(base, content, saved))} />
-      <Button compact variant="secondary" label={t("plans.conflict.keepMine")} onPress={() => choose(content)} />
-      <Button compact variant="secondary" label={t("plans.conflict.keepTheirs")} onPress={() => choose(saved)} />
+      <Button
+        label={t("plans.conflict.combine")}
+        onPress={() => choose(mergeContent(base, content, saved))}
+      />
+      <Button
+        compact
+        variant="secondary"
+        label={t("plans.conflict.keepMine")}
+        onPress={() => choose(content)}
+      />
+      <Button
+        compact
+        variant="secondary"
+        label={t("plans.conflict.keepTheirs")}
+        onPress={() => choose(saved)}
+      />
     </>
   );
 

@@ -49,10 +49,20 @@ export function FrequencyFields({ dose, onChange }: DoseFieldProps) {
           onChange={(perWeek) => onChange({ perWeek, weekdays: null })}
         />
       </Field>
-      <Field label={t("plans.dose.weekdays")} optional hint={chosen.length > 0 ? undefined : t("plans.dose.weekdaysHint")}>
+      <Field
+        label={t("plans.dose.weekdays")}
+        optional
+        hint={chosen.length > 0 ? undefined : t("plans.dose.weekdaysHint")}
+      >
         <ChipRow wrap label={t("plans.dose.weekdays")}>
           {oneToSeven.map((day) => (
-            <Chip key={day} label={format.weekday(day).slice(0, 2)} aria-label={format.weekday(day, "long")} selected={chosen.includes(day)} onPress={() => toggle(day)} />
+            <Chip
+              key={day}
+              label={format.weekday(day).slice(0, 2)}
+              aria-label={format.weekday(day, "long")}
+              selected={chosen.includes(day)}
+              onPress={() => toggle(day)}
+            />
           ))}
         </ChipRow>
       </Field>

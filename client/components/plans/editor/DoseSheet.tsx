@@ -56,7 +56,12 @@ export function DoseSheet({ row, exercise, onChange, onClose }: DoseSheetProps) 
 
   const footer = (
     <Stack row gap="sm">
-      <Button variant="secondary" icon="play" label={t("plans.dose.demo")} onPress={() => setShowsExercise(true)} />
+      <Button
+        variant="secondary"
+        icon="play"
+        label={t("plans.dose.demo")}
+        onPress={() => setShowsExercise(true)}
+      />
       <Button label={t("common.done")} onPress={onClose} style={styles.grow} />
     </Stack>
   );
@@ -66,13 +71,20 @@ export function DoseSheet({ row, exercise, onChange, onClose }: DoseSheetProps) 
       <Stack gap="sm">
         <SegmentedControl
           label={t("plans.dose.countBy")}
-          options={(["reps", "hold"] as const).map((value) => ({ value, label: t(`plans.dose.by.${value}`) }))}
+          options={(["reps", "hold"] as const).map((value) => ({
+            value,
+            label: t(`plans.dose.by.${value}`),
+          }))}
           value={row.holdSeconds ? "hold" : "reps"}
           onChange={count}
         />
         <View style={styles.steppers}>
           <DoseStepper field="sets" value={row.sets} onChange={onChange} />
-          <DoseStepper field={row.holdSeconds ? "holdSeconds" : "reps"} value={row.holdSeconds ?? row.reps ?? 1} onChange={onChange} />
+          <DoseStepper
+            field={row.holdSeconds ? "holdSeconds" : "reps"}
+            value={row.holdSeconds ?? row.reps ?? 1}
+            onChange={onChange}
+          />
           <DoseStepper field="timesPerDay" value={row.timesPerDay} onChange={onChange} />
         </View>
       </Stack>
@@ -94,7 +106,14 @@ export function DoseSheet({ row, exercise, onChange, onClose }: DoseSheetProps) 
             {bandColours.map((colour) => {
               const load = t(`plans.band.${colour}`);
               const selected = row.load === load;
-              return <Chip key={colour} label={load} selected={selected} onPress={() => onChange({ load: selected ? null : load })} />;
+              return (
+                <Chip
+                  key={colour}
+                  label={load}
+                  selected={selected}
+                  onPress={() => onChange({ load: selected ? null : load })}
+                />
+              );
             })}
           </ChipRow>
         </Field>

@@ -33,7 +33,14 @@ export interface EditorRowProps {
   Handle: ComponentType<{ children: ReactNode }>;
 }
 
-export const EditorRow = memo(function EditorRow({ row, exercise, actions, onOpen, onReveal, Handle }: EditorRowProps) {
+export const EditorRow = memo(function EditorRow({
+  row,
+  exercise,
+  actions,
+  onOpen,
+  onReveal,
+  Handle,
+}: EditorRowProps) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const language = useLanguage();
@@ -67,7 +74,13 @@ export const EditorRow = memo(function EditorRow({ row, exercise, actions, onOpe
     });
 
   return (
-    <View ref={box} role="group" aria-label={title} testID="plan-row" style={[styles.row, onReveal && styles.marked]}>
+    <View
+      ref={box}
+      role="group"
+      aria-label={title}
+      testID="plan-row"
+      style={[styles.row, onReveal && styles.marked]}
+    >
       <View style={styles.line}>
         <Handle>
           <View testID="drag-handle" style={styles.grip}>
@@ -83,11 +96,20 @@ export const EditorRow = memo(function EditorRow({ row, exercise, actions, onOpe
             </Text>
           </View>
         </Touchable>
-        <IconButton icon="more-horizontal" color="secondary" label={t("common.actionsFor", { name: title })} onPress={menu} />
+        <IconButton
+          icon="more-horizontal"
+          color="secondary"
+          label={t("common.actionsFor", { name: title })}
+          onPress={menu}
+        />
       </View>
       <View style={styles.steppers}>
         <DoseStepper field="sets" value={row.sets} onChange={change} />
-        <DoseStepper field={row.holdSeconds ? "holdSeconds" : "reps"} value={row.holdSeconds ?? row.reps ?? 1} onChange={change} />
+        <DoseStepper
+          field={row.holdSeconds ? "holdSeconds" : "reps"}
+          value={row.holdSeconds ?? row.reps ?? 1}
+          onChange={change}
+        />
         <DoseStepper field="perWeek" value={row.perWeek} onChange={change} />
       </View>
       <View style={styles.line}>
@@ -105,12 +127,32 @@ export const EditorRow = memo(function EditorRow({ row, exercise, actions, onOpe
         />
         {isWide && (
           <>
-            <IconButton icon="arrow-up" color="secondary" label={t("plans.row.up")} onPress={() => actions.moveBy(row, -1)} />
-            <IconButton icon="arrow-down" color="secondary" label={t("plans.row.down")} onPress={() => actions.moveBy(row, 1)} />
+            <IconButton
+              icon="arrow-up"
+              color="secondary"
+              label={t("plans.row.up")}
+              onPress={() => actions.moveBy(row, -1)}
+            />
+            <IconButton
+              icon="arrow-down"
+              color="secondary"
+              label={t("plans.row.down")}
+              onPress={() => actions.moveBy(row, 1)}
+            />
           </>
         )}
-        <IconButton icon="repeat" color="accentText" label={t("plans.row.swap")} onPress={() => open("swap")} />
-        <IconButton icon="trash-2" color="error" label={t("common.remove")} onPress={() => actions.remove(row, title)} />
+        <IconButton
+          icon="repeat"
+          color="accentText"
+          label={t("plans.row.swap")}
+          onPress={() => open("swap")}
+        />
+        <IconButton
+          icon="trash-2"
+          color="error"
+          label={t("common.remove")}
+          onPress={() => actions.remove(row, title)}
+        />
       </View>
     </View>
   );
@@ -127,7 +169,14 @@ const useStyles = makeStyles(({ colors }) => ({
   marked: { borderColor: colors.accent },
   line: { flexDirection: "row", alignItems: "center", paddingRight: space.xs },
   grip: { width: size.target, height: size.target, alignItems: "center", justifyContent: "center" },
-  main: { flex: 1, minHeight: size.target, flexDirection: "row", alignItems: "center", gap: space.md, borderRadius: radius.control },
+  main: {
+    flex: 1,
+    minHeight: size.target,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    borderRadius: radius.control,
+  },
   words: { flex: 1 },
   steppers: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-evenly" },
   note: {

@@ -33,7 +33,14 @@ export function PlanDates({ draft, problems, canMoveStart, today }: PlanDatesPro
     <>
       <View style={styles.dates}>
         {canMoveStart ? (
-          <PickerField mode="date" label={t("plans.fields.startDate")} value={startDate} error={problems.startDate} onChange={(date) => set({ startDate: date })} style={styles.date} />
+          <PickerField
+            mode="date"
+            label={t("plans.fields.startDate")}
+            value={startDate}
+            error={problems.startDate}
+            onChange={(date) => set({ startDate: date })}
+            style={styles.date}
+          />
         ) : (
           <Field label={t("plans.fields.startDate")} style={styles.date}>
             <View style={styles.fixed}>
@@ -57,7 +64,16 @@ export function PlanDates({ draft, problems, canMoveStart, today }: PlanDatesPro
         {usualWeeks.map((count) => {
           const last = addDays(from, count * 7 - 1);
           const selected = last === endDate;
-          return last >= today && <Chip key={count} label={t("plans.weeks", { count })} selected={selected} onPress={() => set({ endDate: selected ? null : last })} />;
+          return (
+            last >= today && (
+              <Chip
+                key={count}
+                label={t("plans.weeks", { count })}
+                selected={selected}
+                onPress={() => set({ endDate: selected ? null : last })}
+              />
+            )
+          );
         })}
       </ChipRow>
     </>

@@ -13,7 +13,7 @@ import type { Patient } from "@shared/api/patients";
 import { planInput, type Plan } from "@shared/api/plans";
 import { addDays } from "@shared/dates";
 import { canMoveStart } from "@shared/plans/applySave";
-import { contentOf, overlappedPlan } from "@shared/plans/content";
+import { overlappedPlan } from "@shared/plans/content";
 
 import { blankPlan, continueAsDraft, withCopy } from "../newPlan";
 import { PreviewSheet } from "../PreviewSheet";
@@ -36,14 +36,20 @@ interface PlanEditingProps {
   onMovedTo: (planId: string) => void;
 }
 
-export function PlanEditing({ patient, plans, today, planId, itemId, refetch, onLeave, onMovedTo }: PlanEditingProps) {
+export function PlanEditing({
+  patient,
+  plans,
+  today,
+  planId,
+  itemId,
+  refetch,
+  onLeave,
+  onMovedTo,
+}: PlanEditingProps) {
   const { t } = useTranslation();
   const plan = plans.find(({ id }) => id === planId);
-  // Every refetch makes new plan objects, which must not draw all rows again.
-  const savedText = useMemo(() => plan && JSON.stringify(contentOf(plan)), [plan]);
-  const saved = useMemo(() => (savedText ? contentOf(JSON.parse(savedText)) : undefined), [savedText]);
   const blank = useMemo(() => blankPlan(today), [today]);
-  const draft = useDraft(planId, patient.id, saved, blank);
+  const draft = useDraft(planId, patient.id, plan, blank);
   const saving = useSaving(planId, draft, refetch);
   const logs = useLogbook(patient.id).data?.logs;
   const [sheet, setSheet] = useState<"start" | "preview" | "template">();
@@ -69,7 +75,9 @@ export function PlanEditing({ patient, plans, today, planId, itemId, refetch, on
         await savePlan(patient, saveOf(as), plan?.version);
       },
       onSaved() {
-        toast.success(t(`plans.saved.${as === "draft" ? "draft" : status === "draft" ? "activated" : "changes"}`));
+        toast.success(
+          t(`plans.saved.${as === "draft" ? "draft" : status === "draft" ? "activated" : "changes"}`),
+        );
         onLeave();
       },
     });
@@ -89,26 +97,52 @@ export function PlanEditing({ patient, plans, today, planId, itemId, refetch, on
   const fields = (
     <>
       {status === "ended" && <Notice message={t("errors.plan_ended")} />}
-      {overlapped && !saving.isSaving && <Notice message={t("plans.editor.replaces", { name: overlapped.name })} />}
+      {overlapped && !saving.isSaving && (
+        <Notice message={t("plans.editor.replaces", { name: overlapped.name })} />
+      )}
       <NameField draft={draft} error={saving.problems.name} />
-      <PlanDates draft={draft} problems={saving.problems} today={today} canMoveStart={!plan || canMoveStart(plan, today, logs ?? [])} />
+      <PlanDates
+        draft={draft}
+        problems={saving.problems}
+        today={today}
+        canMoveStart={!plan || canMoveStart(plan, today, logs ?? [])}
+      />
     </>
   );
 
   // A save shows in the plans before the screen has left, and the buttons should not change under the finger.
   const [buttonsFor, setButtonsFor] = useState(status);
   if (buttonsFor !== status && !saving.isSaving) setButtonsFor(status);
-  const main = { loading: saving.isSaving, disabled: !hasRows, onPress: () => void save("active"), style: styles.main };
+  const main = {
+    loading: saving.isSaving,
+    disabled: !hasRows,
+    onPress: () => void save("active"),
+    style: styles.main,
+  };
   const footer = (
     <Stack row wrap gap="sm">
       {buttonsFor === "draft" && (
         <>
-          <Button variant="secondary" label={t("plans.editor.saveDraft")} disabled={saving.isSaving} onPress={() => void save("draft")} />
+          <Button
+            variant="secondary"
+            label={t("plans.editor.saveDraft")}
+            disabled={saving.isSaving}
+            onPress={() => void save("draft")}
+          />
           <Button {...main} icon="check" label={t("plans.editor.activate")} />
         </>
       )}
-      {buttonsFor === "active" && <Button {...main} disabled={!hasRows || (!draft.isDirty && !saving.isSaving)} icon="check" label={t("plans.editor.saveChanges")} />}
-      {buttonsFor === "ended" && <Button label={t("plans.actions.continue")} onPress={continueAsCopy} style={styles.main} />}
+      {buttonsFor === "active" && (
+        <Button
+          {...main}
+          disabled={!hasRows || (!draft.isDirty && !saving.isSaving)}
+          icon="check"
+          label={t("plans.editor.saveChanges")}
+        />
+      )}
+      {buttonsFor === "ended" && (
+        <Button label={t("plans.actions.continue")} onPress={continueAsCopy} style={styles.main} />
+      )}
     </Stack>
   );
 
@@ -124,8 +158,17 @@ export function PlanEditing({ patient, plans, today, planId, itemId, refetch, on
         menu={() => [
           hasRows && { label: t("plans.actions.preview"), icon: "eye", onPress: () => setSheet("preview") },
           { label: t("plans.start.add"), icon: "layers", onPress: () => setSheet("start") },
-          hasRows && { label: t("plans.actions.saveTemplate"), icon: "bookmark", onPress: () => setSheet("template") },
-          draft.isDirty && { label: t("plans.actions.discard"), icon: "trash-2", danger: true, onPress: () => void discard() },
+          hasRows && {
+            label: t("plans.actions.saveTemplate"),
+            icon: "bookmark",
+            onPress: () => setSheet("template"),
+          },
+          draft.isDirty && {
+            label: t("plans.actions.discard"),
+            icon: "trash-2",
+            danger: true,
+            onPress: () => void discard(),
+          },
         ]}
       />
       {sheet === "start" && (
@@ -139,7 +182,9 @@ export function PlanEditing({ patient, plans, today, planId, itemId, refetch, on
           }}
         />
       )}
-      {sheet === "preview" && <PreviewSheet patient={patient} save={saveOf("active")} today={today} onClose={closeSheet} />}
+      {sheet === "preview" && (
+        <PreviewSheet patient={patient} save={saveOf("active")} today={today} onClose={closeSheet} />
+      )}
       {sheet === "template" && <SaveTemplateSheet source={content} onClose={closeSheet} />}
     </>
   );

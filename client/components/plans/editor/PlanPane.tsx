@@ -31,7 +31,10 @@ export function PlanPane({ rows, shownRowId, actions, onOpen, above, below }: Pl
         content.current?.measureInWindow((_x, contentTop) =>
           scrollView?.scrollTo({ y: Math.max(0, top - contentTop - (viewHeight.current - height) / 2) }),
         );
-      setTimeout(() => row.measureInWindow((_x, top, _width, height) => height > 0 && centre(top, height)), PLACING_MS);
+      setTimeout(
+        () => row.measureInWindow((_x, top, _width, height) => height > 0 && centre(top, height)),
+        PLACING_MS,
+      );
     },
     [scrollView],
   );
@@ -56,7 +59,9 @@ export function PlanPane({ rows, shownRowId, actions, onOpen, above, below }: Pl
     >
       <View ref={content} collapsable={false} style={styles.content}>
         {above}
-        {rows.length > 0 && <RowList rows={rows} renderRow={renderRow} onMove={actions.moveTo} scrollView={scrollView} />}
+        {rows.length > 0 && (
+          <RowList rows={rows} renderRow={renderRow} onMove={actions.moveTo} scrollView={scrollView} />
+        )}
         {below}
       </View>
     </ScrollView>

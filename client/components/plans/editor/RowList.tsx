@@ -11,7 +11,11 @@ export function RowList(props: SortableRowsProps) {
   const [module, setModule] = useState(loaded);
 
   useEffect(() => {
-    if (!module) import("./SortableRows").then((arrived) => setModule((loaded = arrived)), () => {});
+    if (!module)
+      import("./SortableRows").then(
+        (arrived) => setModule((loaded = arrived)),
+        () => {},
+      );
   }, [module]);
 
   if (module) return <module.SortableRows {...props} />;

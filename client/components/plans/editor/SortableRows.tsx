@@ -22,7 +22,10 @@ const idOf = (row: PlanRow) => row.id;
 export function SortableRows({ rows, renderRow, onMove, scrollView }: SortableRowsProps) {
   const scrollableRef = useAnimatedRef<ScrollView>();
   useEffect(() => void scrollableRef(scrollView), [scrollableRef, scrollView]);
-  const renderItem = useCallback(({ item }: { item: PlanRow }) => renderRow(item, Sortable.Handle), [renderRow]);
+  const renderItem = useCallback(
+    ({ item }: { item: PlanRow }) => renderRow(item, Sortable.Handle),
+    [renderRow],
+  );
 
   return (
     <GestureHandlerRootView style={styles.root}>

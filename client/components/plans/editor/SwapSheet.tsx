@@ -47,7 +47,14 @@ export function SwapSheet({ row, onSwap, onClose }: SwapSheetProps) {
           <Text color="secondary">{t("plans.swap.keeps", { dose: doseText(row, language) })}</Text>
           <Card flush>
             {neighbours.map(({ kind, other }, at) => (
-              <Row key={kind} divider={at > 0} title={other.title} facts={t(`plans.swap.${kind}`)} leading={<ExerciseThumb exercise={other} />} onPress={() => swap(other)} />
+              <Row
+                key={kind}
+                divider={at > 0}
+                title={other.title}
+                facts={t(`plans.swap.${kind}`)}
+                leading={<ExerciseThumb exercise={other} />}
+                onPress={() => swap(other)}
+              />
             ))}
             <Row divider icon="search" title={t("plans.swap.other")} onPress={() => setBrowsing(true)} />
           </Card>

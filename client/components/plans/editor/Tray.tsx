@@ -48,7 +48,11 @@ const Chosen = memo(function Chosen({ row, exercise, onRemove }: ChosenProps) {
   const styles = useStyles();
   const title = exercise?.title ?? i18n.t("plans.unknownExercise");
   return (
-    <Touchable aria-label={i18n.t("plans.editor.removeNamed", { title })} style={styles.chosen} onPress={() => onRemove(row, title)}>
+    <Touchable
+      aria-label={i18n.t("plans.editor.removeNamed", { title })}
+      style={styles.chosen}
+      onPress={() => onRemove(row, title)}
+    >
       <ExerciseThumb exercise={exercise} size={size.target} />
       <View style={styles.words}>
         <Text variant="tag" numberOfLines={2}>

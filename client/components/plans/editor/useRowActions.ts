@@ -38,7 +38,12 @@ export function useRowActions({ edit, saved }: OpenDraft, onShow: (rowId: string
       const isStandingIn = (id: string) => rows.some((row) => row.replacesItemId === id);
       const row =
         savedRows.find(({ id, exerciseId }) => exerciseId === exercise.id && !isStandingIn(id)) ??
-        newRow(exercise, lastDoses?.find(({ exerciseId }) => exerciseId === exercise.id), rows, newId());
+        newRow(
+          exercise,
+          lastDoses?.find(({ exerciseId }) => exerciseId === exercise.id),
+          rows,
+          newId(),
+        );
       onShow(row.id);
       return [...rows, row];
     }
@@ -50,8 +55,9 @@ export function useRowActions({ edit, saved }: OpenDraft, onShow: (rowId: string
           const chosen = rows.filter((row) => row.exerciseId === exercise.id).at(-1);
           return chosen ? without(rows, chosen, exercise.title) : withExercise(rows, exercise);
         }),
-      append: (added: PlanRow[]) => editRows((rows) => (hasRoomFor(added.length, rows) ? [...rows, ...added] : rows)),
-      change: (id: string, dose: Partial<Dose>) => editRows((rows) => patchById(rows, id, dose)),
+      append: (added: PlanRow[]) =>
+        editRows((rows) => (hasRoomFor(added.length, rows) ? [...rows, ...added] : rows)),
+      change: (id: string, dose: Partial<Dose>) => editRows((rows) => patchById<PlanRow>(rows, id, dose)),
       remove: (row: PlanRow, title: string) => editRows((rows) => without(rows, row, title)),
       moveTo: (row: PlanRow, at: number) => editRows((rows) => insertRow(rows, row, at)),
       moveBy: (row: PlanRow, steps: number) =>

@@ -4,6 +4,7 @@ import type { z } from "zod";
 import { finishDraft, type OpenDraft } from "@/hooks/usePlanDrafts";
 import { ApiError } from "@/lib/apiError";
 import { errorText } from "@/lib/errorText";
+import { i18n } from "@/lib/i18n";
 import { toast } from "@/lib/overlays";
 
 interface Attempt {
@@ -22,9 +23,11 @@ export function useSaving(id: string, draft: OpenDraft, refetch: () => Promise<u
   async function save({ checked, send, onSaved }: Attempt) {
     if (draft.hasConflict) return setComparing(true);
     if (!checked.success) {
-      const problems = Object.fromEntries(checked.error.issues.map(({ path, message }) => [String(path[0]), message]));
+      const problems = Object.fromEntries(
+        checked.error.issues.map(({ path, message }) => [String(path[0]), message]),
+      );
       setRefused({ content: draft.content, problems });
-      return toast.error(errorText(new ApiError("invalid_request")));
+      return toast.error(i18n.t("plans.editor.checkFields"));
     }
     setSaving(true);
     try {
