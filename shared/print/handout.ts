@@ -8,7 +8,7 @@ import { estimatedMinutes } from "../plans/dose";
 import { doseText, frequencyText } from "../plans/doseText";
 import { handoutWords } from "./handoutWords";
 import { Html, markup } from "./html";
-import { qrMarkup } from "./qr";
+import { qrSvg } from "./qr";
 
 const GRID_DAYS = 28;
 
@@ -116,7 +116,7 @@ function gridMarkup({ language, today, plan, items }: Handout) {
 function inviteMarkup({ invite, language }: Handout) {
   if (!invite) return null;
   const words = handoutWords[language];
-  return markup`<aside>${qrMarkup(invite.link)}<div><h2>${words.invite}</h2><p>${words.inviteHow(invite.address)}</p>
+  return markup`<aside>${qrSvg(invite.link)}<div><h2>${words.invite}</h2><p>${words.inviteHow(invite.address)}</p>
 <p><span class="code">${invite.code}</span> <span class="grey">${words.validUntil(formats[language].date(invite.validUntil))}</span></p></div></aside>`;
 }
 
