@@ -25,6 +25,7 @@ export const errorCodes = {
   already_linked: [422, "This patient has already joined"],
   patient_archived: [422, "Restore this patient first"],
   too_many_patients: [422, "The practice has reached its limit of patients"],
+  too_many_exercises: [422, "The practice has reached its limit of own exercises"],
   erased: [422, "This record was erased and cannot be created again"],
   invalid_state: [422, "That is not possible in the record's current state"],
 

@@ -50,6 +50,7 @@ export default {
   code_not_valid: "Code ungültig",
   already_linked: "Diese Person ist bereits beigetreten.",
   patient_archived: "Holen Sie diese Person zuerst aus dem Archiv zurück.",
+  too_many_exercises: "Die Praxis hat die Höchstzahl eigener Übungen erreicht. Löschen Sie zuerst eine.",
   too_many_patients: "Die Praxis hat die Höchstzahl an Patienten erreicht.",
   erased: "Dieser Eintrag wurde gelöscht und lässt sich nicht neu anlegen.",
   invalid_state: "Das geht nicht mehr, weil sich der Eintrag geändert hat.",

@@ -49,6 +49,7 @@ export default {
   code_not_valid: "Code not valid",
   already_linked: "This patient has already joined.",
   patient_archived: "Restore this patient first.",
+  too_many_exercises: "The practice has reached its limit of own exercises. Delete one first.",
   too_many_patients: "The practice has reached its limit of patients.",
   erased: "This record was erased and cannot be created again.",
   invalid_state: "That is no longer possible, as the record has changed.",
