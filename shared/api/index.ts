@@ -1,5 +1,6 @@
 import type { z } from "zod";
 import { accountRoutes } from "./accounts";
+import { appointmentRoutes } from "./appointments";
 import { completionRoutes } from "./completions";
 import { exerciseRoutes } from "./exercises";
 import { mediaRoutes } from "./media";
@@ -29,6 +30,7 @@ export const contract = {
   ...mediaRoutes,
   ...messageRoutes,
   ...videoRoutes,
+  ...appointmentRoutes,
   ...notificationRoutes,
 };
 
