@@ -16,6 +16,6 @@ export default defineConfig({
     include: ["{client,shared,server,catalogue}/**/*.test.ts"],
     exclude: ["**/*.native.test.*"],
     testTimeout: 60_000,
-    hookTimeout: 60_000,
+    hookTimeout: 30_000,
   },
 });

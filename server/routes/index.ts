@@ -1,0 +1,19 @@
+import type { Contract } from "@shared/api";
+import { accountHandlers } from "./accounts";
+import { exerciseHandlers } from "./exercises";
+import type { Handlers } from "./handler";
+import { mediaHandlers } from "./media";
+import { notificationHandlers } from "./notifications";
+import { patientHandlers } from "./patients";
+import { practiceHandlers } from "./practice";
+import { systemHandlers } from "./system";
+
+export const handlers: Partial<Handlers<Contract>> = {
+  ...systemHandlers,
+  ...accountHandlers,
+  ...practiceHandlers,
+  ...patientHandlers,
+  ...exerciseHandlers,
+  ...mediaHandlers,
+  ...notificationHandlers,
+};
