@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { expect, test } from "@playwright/test";
+import { expect, test } from "./support/fixtures";
 
 const password = "a sample password";
 const newEmail = () => `${randomUUID()}@example.org`;
@@ -147,7 +147,7 @@ test("signing in refuses a wrong password, then leads to the address that was op
   await expect(page.getByRole("tab", { name: "Library" })).toHaveAttribute("aria-selected", "true");
 });
 
-test("a password reset refuses a wrong code", async ({ page, request }) => {
+test("a password reset refuses a wrong code and takes the mailed one", async ({ page, request, server }) => {
   const { email } = await existingPractice(request);
   await page.goto("/app/");
   await press(page, "Forgot your password?");
@@ -158,4 +158,8 @@ test("a password reset refuses a wrong code", async ({ page, request }) => {
   await field(page, "New password").fill("a new sample password");
   await press(page, "Set password and sign in");
   await expect(field(page, "Reset code")).toHaveAccessibleDescription("The code is wrong or has expired.");
+
+  await field(page, "Reset code").fill(/^\w{4}-\w{4}$/m.exec(server.mailer.sent[0].text)[0]);
+  await press(page, "Set password and sign in");
+  await expect(page.getByRole("tab", { name: "Dashboard" })).toBeVisible();
 });

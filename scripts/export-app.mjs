@@ -3,7 +3,7 @@ import { spawnSync } from "node:child_process";
 import { readFileSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
-import { require as requireTypeScript } from "tsx/cjs/api";
+import { buildServiceWorker } from "./buildServiceWorker.ts";
 
 const flagsByTarget = {
   web: ["--platform", "web"],
@@ -38,6 +38,5 @@ if (target === "web") {
     page,
     readFileSync(page, "utf8").replace(sharedScript, '<meta name="shared-chunk" content="$1">'),
   );
-  const { buildServiceWorker } = requireTypeScript("./buildServiceWorker.ts", import.meta.url);
   await buildServiceWorker(fileURLToPath(new URL(".", page)));
 }
