@@ -1,10 +1,12 @@
 import type { Contract } from "@shared/api";
 import { accountHandlers } from "./accounts";
+import { completionHandlers } from "./completions";
 import { exerciseHandlers } from "./exercises";
 import type { Handlers } from "./handler";
 import { mediaHandlers } from "./media";
 import { notificationHandlers } from "./notifications";
 import { patientHandlers } from "./patients";
+import { planHandlers } from "./plans";
 import { practiceHandlers } from "./practice";
 import { systemHandlers } from "./system";
 
@@ -14,6 +16,8 @@ export const handlers: Partial<Handlers<Contract>> = {
   ...practiceHandlers,
   ...patientHandlers,
   ...exerciseHandlers,
+  ...planHandlers,
+  ...completionHandlers,
   ...mediaHandlers,
   ...notificationHandlers,
 };

@@ -5,6 +5,7 @@ import { emptySummary } from "@shared/adherence/summary";
 import { limits } from "@shared/limits";
 import { found, Refusal } from "../errors";
 import { existingRecord, ownPatient, type Context, type Therapist } from "./access";
+import { adherenceOf } from "./adherence";
 import { announce } from "./announce";
 import { erasePatient, erasureTime, refuseErased } from "./erasure";
 import { newInvite } from "./invites";
@@ -36,15 +37,17 @@ export async function listPatients(context: Context<Therapist>, patientId?: stri
     .where("practiceId", "=", context.caller.practiceId)
     .$if(patientId !== undefined, (query) => query.where("patients.id", "=", patientId ?? ""))
     .execute();
-  return rows.map((row) => ({
-    ...row,
-    ...emptySummary,
-    unreadMessages: 0,
-    waitingVideos: 0,
-    nextAppointmentAt: null,
-    hasAppointmentToday: false,
-    erasureAt: erasureTime(row.erasureAt),
-  }));
+  const summaries = await adherenceOf(context, rows);
+  // Assigned, as spreading thousands of broad rows is several times slower.
+  return rows.map((row, index) =>
+    Object.assign(row, summaries[index] ?? emptySummary, {
+      unreadMessages: 0,
+      waitingVideos: 0,
+      nextAppointmentAt: null,
+      hasAppointmentToday: false,
+      erasureAt: erasureTime(row.erasureAt),
+    }),
+  );
 }
 
 export async function getPatient(context: Context<Therapist>, patientId: string) {

@@ -2,10 +2,12 @@ import type { Migration } from "kysely";
 import * as accounts from "./0001-accounts";
 import * as practices from "./0002-practices";
 import * as media from "./0003-media";
+import * as plans from "./0004-plans";
 
 /** Never edit one that has been released: add the next. */
 export const migrations: Record<string, Migration> = {
   "0001-accounts": accounts,
   "0002-practices": practices,
   "0003-media": media,
+  "0004-plans": plans,
 };

@@ -1,4 +1,5 @@
 import type { AccountTables } from "./accounts";
+import type { PlanTables } from "./plans";
 import type { PracticeTables } from "./practices";
 
-export interface Tables extends AccountTables, PracticeTables {}
+export interface Tables extends AccountTables, PracticeTables, PlanTables {}
