@@ -4,6 +4,7 @@ import { readFileSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
 import { buildServiceWorker } from "./buildServiceWorker.ts";
+import { compressFiles } from "./compressFiles.ts";
 
 const flagsByTarget = {
   web: ["--platform", "web"],
@@ -13,7 +14,7 @@ const flagsByTarget = {
   ),
 };
 
-const [target, ...moreFlags] = process.argv.slice(2);
+const [target, ...moreFlags] = process.argv.slice(2).filter((flag) => flag !== "--compress");
 const flags = flagsByTarget[target];
 if (!flags) throw new Error(`Name one of: ${Object.keys(flagsByTarget).join(", ")}`);
 
@@ -38,5 +39,7 @@ if (target === "web") {
     page,
     readFileSync(page, "utf8").replace(sharedScript, '<meta name="shared-chunk" content="$1">'),
   );
-  await buildServiceWorker(fileURLToPath(new URL(".", page)));
+  const folder = fileURLToPath(new URL(".", page));
+  await buildServiceWorker(folder);
+  if (process.argv.includes("--compress")) await compressFiles(folder);
 }

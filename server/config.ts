@@ -65,6 +65,9 @@ function problemsOf(given: Settings) {
       !(given.S3_REGION && given.S3_ACCESS_KEY && given.S3_SECRET_KEY) &&
       "S3_URL needs S3_REGION, S3_ACCESS_KEY and S3_SECRET_KEY.",
     S3_URL &&
+      !given.SECRET &&
+      "S3_URL needs SECRET, the same on every machine: at least 32 random characters.",
+    S3_URL &&
       isRemote(S3_URL) &&
       new URL(S3_URL).protocol !== "https:" &&
       "S3_URL is on another machine, so it must begin with https://.",

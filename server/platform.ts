@@ -7,6 +7,7 @@ import { demoGallery } from "./gateways/demos";
 import { nobodyListening } from "./gateways/live";
 import { smtpMailer } from "./gateways/mail";
 import { fileStore } from "./gateways/mediaStore";
+import { s3Store } from "./gateways/s3Store";
 import { createLog } from "./log";
 import { loadSecret } from "./secret";
 import { createLimiters } from "./services/rateLimits";
@@ -22,7 +23,7 @@ export async function openPlatform(config: Config, given: Partial<Platform> = {}
     secret: await loadSecret(config),
     database,
     limiters: createLimiters(database),
-    store: fileStore(config.DATA_DIR),
+    store: config.S3_URL ? s3Store(config.S3_URL, config) : fileStore(config.DATA_DIR),
     mailer: config.SMTP_URL && config.MAIL_FROM ? smtpMailer(config.SMTP_URL, config.MAIL_FROM) : null,
     live: nobodyListening,
     demos: demoGallery(config.CACHE_DIR),

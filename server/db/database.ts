@@ -20,8 +20,8 @@ export interface Database {
   transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Holds the practice until the transaction ends. Absent where transactions run one at a time anyway. */
   lockPractice?(db: Db, practiceId: string): Promise<void>;
-  /** Reads one consistent state while writes go on. */
-  snapshot<Result>(read: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Writes one consistent state to a new SQLite file, while writes go on. */
+  saveCopy(file: string): Promise<void>;
   createLimiter(options: LimiterOptions): RateLimiterAbstract;
   /** Lets socket events reach the other server processes. */
   joinProcesses?(io: Server): Promise<void>;

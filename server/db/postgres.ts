@@ -1,7 +1,9 @@
 import { Kysely, PostgresDialect, sql } from "kysely";
 import pg from "pg";
 import { RateLimiterPostgres } from "rate-limiter-flexible";
+import { insertRows, tablesOf } from "./copy";
 import type { Database, Db } from "./database";
+import { appliedMigrations, migrateTo } from "./migrate";
 
 const SETUP_LOCK = 7_410_001;
 const BIGINT = 20;
@@ -24,6 +26,16 @@ function createWorkingTables(db: Db) {
   });
 }
 
+async function* rowsOf(transaction: Db, table: string) {
+  await sql`declare copied cursor for select * from ${sql.table(table)}`.execute(transaction);
+  for (;;) {
+    const { rows } = await sql<object>`fetch 1000 from copied`.execute(transaction);
+    if (rows.length === 0) break;
+    yield* rows;
+  }
+  await sql`close copied`.execute(transaction);
+}
+
 export async function openPostgres(connectionString: string): Promise<Database> {
   const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000, keepAlive: true });
   // Unheard, a lost connection would end the process. Its query fails too, and is reported there.
@@ -43,7 +55,19 @@ export async function openPostgres(connectionString: string): Promise<Database> 
         .forNoKeyUpdate()
         .execute();
     },
-    snapshot: (read) => db.transaction().setIsolationLevel("repeatable read").execute(read),
+    async saveCopy(file) {
+      const copy = (await import("./sqlite")).openSqliteFile(file);
+      try {
+        await migrateTo(copy, (await appliedMigrations(db)).at(-1));
+        const tables = await tablesOf(copy);
+        const reading = db.transaction().setIsolationLevel("repeatable read");
+        await reading.execute(async (source) => {
+          for (const table of tables) await insertRows(copy, table, rowsOf(source, table));
+        });
+      } finally {
+        await copy.destroy();
+      }
+    },
     createLimiter: (options) =>
       new RateLimiterPostgres({
         ...options,

@@ -9,9 +9,11 @@ import { groupCommit } from "./groupCommit";
 const MOST_CACHED_STATEMENTS = 500;
 const LONGEST_CACHED_STATEMENT = 4000;
 
+/** SQLite gives its log files the permissions of this one. */
+const createPrivateFile = (file: string) => closeSync(openSync(file, "a", 0o600));
+
 function connect(file: string | undefined, synchronous: "FULL" | "NORMAL") {
-  // SQLite gives its log files the permissions of this one.
-  if (file) closeSync(openSync(file, "a", 0o600));
+  if (file) createPrivateFile(file);
   const connection = new Sqlite(file ?? ":memory:");
   connection.pragma("journal_mode = WAL");
   connection.pragma(`synchronous = ${synchronous}`);
@@ -22,7 +24,7 @@ function connect(file: string | undefined, synchronous: "FULL" | "NORMAL") {
 }
 
 /** Kysely would prepare every query anew. */
-export function kyselyOver(connection: Sqlite.Database): Db {
+function kyselyOver(connection: Sqlite.Database): Db {
   const statements = new Map<string, Sqlite.Statement>();
   function prepare(text: string) {
     const statement = statements.get(text) ?? connection.prepare(text);
@@ -34,6 +36,8 @@ export function kyselyOver(connection: Sqlite.Database): Db {
     dialect: new SqliteDialect({ database: { prepare, close: () => connection.close() } }),
   });
 }
+
+export const openSqliteFile = (file: string) => kyselyOver(connect(file, "NORMAL"));
 
 /** Without a folder, everything stays in memory. */
 export function openSqlite(folder?: string): Database {
@@ -50,12 +54,9 @@ export function openSqlite(folder?: string): Database {
   return {
     db,
     transaction,
-    async snapshot(read) {
-      const reader = kyselyOver(new Sqlite(file ?? connection.serialize(), { readonly: true }));
-      return reader
-        .transaction()
-        .execute(read)
-        .finally(() => reader.destroy());
+    async saveCopy(target) {
+      createPrivateFile(target);
+      await connection.backup(target);
     },
     createLimiter: (options) =>
       new RateLimiterSQLite({

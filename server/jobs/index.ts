@@ -1,4 +1,5 @@
+import { backUpJob, pruneBackupsJob } from "./backUp";
 import { cleanUpJob } from "./cleanUp";
 import type { Job } from "./job";
 
-export const jobs: Job[] = [cleanUpJob];
+export const jobs: Job[] = [cleanUpJob, backUpJob, pruneBackupsJob];

@@ -5,7 +5,7 @@ import type { Log } from "../log";
 // From Node, SQLite and PostgreSQL (class 08 is a connection failure, 57P a shutdown).
 const diskFull = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
 const unreachable =
-  /^(ECONN\w+|ETIMEDOUT|EPIPE|EHOSTUNREACH|ENOTFOUND|SQLITE_(BUSY|IOERR|CANTOPEN)\w*|08\w{3}|57P\w\w|53300)$/;
+  /^(ECONN\w+|ETIMEDOUT|EPIPE|EHOSTUNREACH|ENOTFOUND|SQLITE_(BUSY|IOERR|CANTOPEN)\w*|S3_5\d\d|08\w{3}|57P\w\w|53300)$/;
 // The PostgreSQL driver and fetch give these no code.
 const lostConnection =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error|fetch failed)/;

@@ -18,7 +18,7 @@ export async function cleanImage(source: string) {
   sharp.cache(false);
   // Decoders for anything but photos, such as the one for SVG, never see a user's file.
   sharp.block({ operation: ["VipsForeignLoad"] });
-  sharp.unblock({ operation: ["Jpeg", "Png", "Webp", "Nsgif"].map((name) => `VipsForeignLoad${name}File`) });
+  sharp.unblock({ operation: ["Jpeg", "Png", "Webp", "Nsgif"].map((name) => `VipsForeignLoad${name}`) });
   try {
     const image = sharp(source, { limitInputPixels: MOST_IMAGE_PIXELS, failOn: "truncated" })
       .rotate()

@@ -1,0 +1,7 @@
+// The physio-practice command, run from a clone.
+import path from "node:path";
+import { ensureBuilt, root } from "./setup.mjs";
+
+ensureBuilt();
+process.env.CACHE_DIR ??= path.join(root, ".cache");
+await import("../dist/cli.js");
