@@ -46,6 +46,7 @@ export const errorCodes = {
   plan_ended: [422, "This plan has ended. Continue it as a copy"],
   plan_started: [422, "The start date cannot change once the plan is under way"],
   plan_not_draft: [422, "A plan that was activated can only be ended"],
+  too_many_templates: [422, "The practice has reached its limit of templates"],
   log_closed: [422, "Only your own entries can be undone, a patient's only for today and yesterday"],
 
   video_too_long: [422, "Videos can be at most 60 seconds long"],

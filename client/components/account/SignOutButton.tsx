@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button, type ButtonProps } from "@/components/Button";
 import { signOut, useUnsentCount } from "@/hooks/useAccount";
+import { useDraftCount } from "@/hooks/usePlanDrafts";
 import { errorText } from "@/lib/errorText";
 import { confirm, toast } from "@/lib/overlays";
 
@@ -9,15 +10,21 @@ import { confirm, toast } from "@/lib/overlays";
 export function SignOutButton(look: Pick<ButtonProps, "variant" | "compact" | "style">) {
   const { t } = useTranslation();
   const count = useUnsentCount();
+  const draftCount = useDraftCount();
   const label = t("auth.signOut");
 
   async function leave() {
     const question = {
       title: t("auth.signOutQuestion"),
-      message: t("auth.unsent", { count }),
+      message: [
+        count > 0 && t("auth.unsent", { count }),
+        draftCount > 0 && t("plans.lostOnSignOut", { count: draftCount }),
+      ]
+        .filter(Boolean)
+        .join(" "),
       confirmLabel: label,
     };
-    if (count > 0 && !(await confirm(question))) return;
+    if (count + draftCount > 0 && !(await confirm(question))) return;
     await signOut().catch((error: unknown) => toast.error(errorText(error)));
   }
 

@@ -14,20 +14,19 @@ import { renewInvite } from "@/hooks/usePatients";
 import { useSyncState } from "@/hooks/useSync";
 import { confirm, toast } from "@/lib/overlays";
 import { printHtml } from "@/lib/print";
-import { getServerAddress } from "@/lib/serverAddress";
 import { shareText } from "@/lib/shareText";
 import type { Patient } from "@shared/api/patients";
 import { inviteSheetHtml } from "@shared/print/inviteSheet";
 
 import { showError } from "./patientActions";
-import { codeExpiryOf, hasLiveCode } from "./patientFacts";
+import { codeExpiryOf, hasLiveCode, inviteLinkOf } from "./patientFacts";
 import { usePracticeCalendar } from "./usePracticeCalendar";
 
 function LiveInvite({ patient, code }: { patient: Patient; code: string }) {
   const { t } = useTranslation();
   const practice = useMe()?.practice?.name ?? "";
   const date = codeExpiryOf(patient, usePracticeCalendar(), "long");
-  const link = `${getServerAddress()}/app/join/${code}`;
+  const link = inviteLinkOf(code);
   const validity = t("patients.invite.validUntil", { date });
 
   async function share() {

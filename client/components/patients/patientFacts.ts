@@ -1,5 +1,6 @@
 import type { Tone } from "@/constants/theme";
 import { i18n } from "@/lib/i18n";
+import { getServerAddress } from "@/lib/serverAddress";
 import type { Patient } from "@shared/api/patients";
 import { localDateAt, wallTimeAt, type CalendarDate } from "@shared/dates";
 import type { Format } from "@shared/format";
@@ -21,6 +22,8 @@ const statusTones = {
 
 export const hasLiveCode = ({ inviteCode, inviteExpiresAt }: Patient) =>
   inviteCode !== null && Date.parse(inviteExpiresAt ?? "") > Date.now();
+
+export const inviteLinkOf = (code: string) => `${getServerAddress()}/app/join/${code}`;
 
 export function statusOf(patient: Patient) {
   const isWithoutCode = patient.status === "invited" && !hasLiveCode(patient);

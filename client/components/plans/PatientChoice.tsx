@@ -5,14 +5,15 @@ import { StyleSheet } from "react-native";
 import { EmptyState } from "@/components/EmptyState";
 import { List } from "@/components/List";
 import { ListCard } from "@/components/ListCard";
+import { identityOf } from "@/components/patients/patientFacts";
 import { QueryState } from "@/components/QueryState";
 import { SearchField } from "@/components/SearchField";
 import { space } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import { useIsWide } from "@/hooks/useIsWide";
 import { usePatients } from "@/hooks/usePatients";
+import { usePatientSearch } from "@/hooks/usePatientSearch";
 import type { Patient } from "@shared/api/patients";
-import { fold } from "@shared/search/fold";
 
 /** A searchable list of patients that fills a sheet. */
 export function PatientChoice({
@@ -32,7 +33,7 @@ export function PatientChoice({
     () => patients.data?.filter(({ status }) => withArchived || status !== "archived") ?? [],
     [patients.data, withArchived],
   );
-  const found = offered.filter(({ name }) => fold(name).includes(fold(query)));
+  const found = usePatientSearch(offered, query);
 
   return (
     <>
@@ -49,11 +50,7 @@ export function PatientChoice({
             data={found}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
-              <ListCard
-                title={item.name}
-                facts={[item.birthDate && format.date(item.birthDate, "numeric")]}
-                onPress={() => onChoose(item)}
-              />
+              <ListCard title={item.name} facts={[identityOf(item, format)]} onPress={() => onChoose(item)} />
             )}
             ListEmptyComponent={
               <EmptyState

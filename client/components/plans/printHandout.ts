@@ -1,3 +1,4 @@
+import { hasLiveCode, inviteLinkOf } from "@/components/patients/patientFacts";
 import { loadExercises } from "@/hooks/useExercises";
 import { i18n } from "@/lib/i18n";
 import { inlinePicture } from "@/lib/inlinePicture";
@@ -21,16 +22,11 @@ function picturePathsOf({ mediaPath, mediaType }: Pick<Exercise, "mediaPath" | "
     : [mediaPath];
 }
 
-function inviteOf({ status, inviteCode, inviteExpiresAt, timeZone }: Patient): Handout["invite"] {
-  if (status !== "invited" || !inviteCode || !inviteExpiresAt || Date.parse(inviteExpiresAt) < Date.now())
-    return null;
-  const address = getServerAddress();
-  return {
-    code: inviteCode,
-    address,
-    link: `${address}/app/join/${inviteCode}`,
-    validUntil: localDateAt(inviteExpiresAt, timeZone),
-  };
+function inviteOf(patient: Patient): Handout["invite"] {
+  const { inviteCode: code, inviteExpiresAt, timeZone } = patient;
+  if (!code || !inviteExpiresAt || !hasLiveCode(patient)) return null;
+  const validUntil = localDateAt(inviteExpiresAt, timeZone);
+  return { code, address: getServerAddress(), link: inviteLinkOf(code), validUntil };
 }
 
 interface HandoutInput {

@@ -62,6 +62,7 @@ export default {
   import_empty: "Die Datei enthält keine Patienten.",
   import_too_large: "Eine Liste darf höchstens 10 MB groß sein, auch entpackt. Teilen Sie sie auf.",
   import_too_many_rows: "Eine Liste darf höchstens 20.000 Zeilen und 300 Spalten haben. Teilen Sie sie auf.",
+  too_many_templates: "Die Höchstzahl an Vorlagen ist erreicht. Löschen Sie zuerst eine.",
   plan_empty: "Ein aktiver Plan braucht mindestens eine Übung.",
   plan_ended: "Dieser Plan ist beendet. Setzen Sie ihn als Kopie fort.",
   plan_started: "Das Startdatum lässt sich nicht mehr ändern, wenn der Plan läuft.",

@@ -16,6 +16,8 @@ export default {
   weeks: "{{count}} Wochen",
   unknownExercise: "Übung",
   unsavedHint: "Auf diesem Gerät gibt es Änderungen, die noch nicht gesendet wurden.",
+  lostOnSignOut_one: "Ungespeicherte Änderungen an 1 Plan oder Vorlage gehen verloren.",
+  lostOnSignOut_other: "Ungespeicherte Änderungen an {{count}} Plänen oder Vorlagen gehen verloren.",
   deleteTitle: "„{{name}}“ löschen?",
   searchPatients: "Patienten suchen",
   noPatient: "Niemand gefunden",

@@ -61,6 +61,7 @@ export default {
   import_empty: "The file holds no patients.",
   import_too_large: "A list can be at most 10 MB, also once unpacked. Split it.",
   import_too_many_rows: "A list can have at most 20,000 rows and 300 columns. Split it.",
+  too_many_templates: "You have reached the limit of templates. Delete one first.",
   plan_empty: "An active plan needs at least one exercise.",
   plan_ended: "This plan has ended. Continue it as a copy.",
   plan_started: "The start date cannot change once the plan is under way.",

@@ -16,6 +16,8 @@ export default {
   weeks: "{{count}} weeks",
   unknownExercise: "Exercise",
   unsavedHint: "This device holds changes that the patient does not see yet.",
+  lostOnSignOut_one: "Unsaved changes to 1 plan or template will be lost.",
+  lostOnSignOut_other: "Unsaved changes to {{count}} plans or templates will be lost.",
   deleteTitle: "Delete “{{name}}”?",
   searchPatients: "Search patients",
   noPatient: "No patient found",
