@@ -11,6 +11,8 @@ import type { Change } from "@shared/api/events";
 import type { Patient, PatientFields } from "@shared/api/patients";
 import { emptyRow } from "@shared/patients/emptyRow";
 
+import { dropDrafts } from "./usePlanDrafts";
+
 function draftOf(id: string, { body }: WriteTo<"POST /patients">): Patient {
   const practice = currentUser()?.practice;
   return {
@@ -95,6 +97,7 @@ export async function unlinkPatient(id: string, samePerson: boolean) {
 
 export async function erasePatient(id: string) {
   await callApi("DELETE /patients/:id", { params: { id } });
+  dropDrafts((draft) => draft.patientId === id);
   if (!patientsQuery.update(undefined, (list) => removeById(list, id)))
     await invalidateRoutes(["GET /patients"]);
 }
