@@ -9,6 +9,7 @@ import { patientHandlers } from "./patients";
 import { planHandlers } from "./plans";
 import { practiceHandlers } from "./practice";
 import { systemHandlers } from "./system";
+import { templateHandlers } from "./templates";
 
 export const handlers: Partial<Handlers<Contract>> = {
   ...systemHandlers,
@@ -20,4 +21,5 @@ export const handlers: Partial<Handlers<Contract>> = {
   ...completionHandlers,
   ...mediaHandlers,
   ...notificationHandlers,
+  ...templateHandlers,
 };
