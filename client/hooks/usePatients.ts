@@ -6,6 +6,7 @@ import { newId } from "@/lib/ids";
 import { patchById, removeById, upsertById } from "@/lib/lists";
 import { queueWrite, submitWrite, type WriteTo } from "@/lib/outbox";
 import { defineQuery, invalidateRoutes, useApiQuery } from "@/lib/queries";
+import { forgetAnswersAbout } from "@/lib/queryCache";
 import { currentUser } from "@/lib/session";
 import type { Change } from "@shared/api/events";
 import type { Patient, PatientFields } from "@shared/api/patients";
@@ -100,6 +101,7 @@ export async function erasePatient(id: string) {
   dropDrafts((draft) => draft.patientId === id);
   if (!patientsQuery.update(undefined, (list) => removeById(list, id)))
     await invalidateRoutes(["GET /patients"]);
+  void forgetAnswersAbout(id).catch(() => {});
 }
 
 export const fetchPatientRecord = (id: string) => callApi("GET /patients/:id/export", { params: { id } });

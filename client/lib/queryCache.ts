@@ -69,6 +69,20 @@ export function saveAnswersOnDevice() {
   });
 }
 
+/** After an erasure. The device's answers cannot be searched, so all go but those in memory that are clean. */
+export async function forgetAnswersAbout(id: string) {
+  const userId = currentUserId();
+  if (!userId) return;
+  await cacheStore.clear(userId);
+  for (const query of queryClient.getQueryCache().getAll()) {
+    const { queryHash, state } = query;
+    if (!state.data) continue;
+    if (!`${queryHash}${JSON.stringify(state.data)}`.includes(id))
+      await cacheStore.write(userId, queryHash, state.data);
+    else if (query.getObserversCount() === 0) queryClient.getQueryCache().remove(query);
+  }
+}
+
 function forgetAnswers() {
   saveTimers.forEach((timer) => clearTimeout(timer));
   saveTimers.clear();

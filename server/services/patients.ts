@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
-import type { ParsedBody } from "@shared/api";
-import type { Patient } from "@shared/api/patients";
+import { contract, type ParsedBody, type QueryRouteKey } from "@shared/api";
+import type { Patient, PatientFields } from "@shared/api/patients";
 import { emptySummary } from "@shared/adherence/summary";
+import { addDays } from "@shared/dates";
 import { limits } from "@shared/limits";
-import { found, Refusal } from "../errors";
+import { found, invalidFields, Refusal } from "../errors";
 import { existingRecord, ownPatient, type Context, type Therapist } from "./access";
 import { adherenceOf } from "./adherence";
 import { announce } from "./announce";
@@ -58,8 +59,27 @@ export function announcePatient(context: Context, id: string) {
   announce(context, ["GET /patients", "GET /patients/:id"], { id, userId: null });
 }
 
+export function newPatientRow({ caller, now }: Context<Therapist>, id: string, fields: PatientFields) {
+  const { practiceId, timeZone } = caller;
+  return {
+    ...fields,
+    id,
+    practiceId,
+    diagnosisNote: fields.diagnosisNote ?? "",
+    status: "invited" as const,
+    timeZone,
+    createdAt: now,
+  };
+}
+
+/** The device may be a day ahead of the practice. */
+function refuseFutureBirth({ now }: Context, birthDate: string | null | undefined) {
+  if (birthDate && birthDate > addDays(now.slice(0, 10), 1)) throw invalidFields({ birthDate: "futureDate" });
+}
+
 export async function createPatient(context: Context<Therapist>, input: ParsedBody<"POST /patients">) {
-  const { db, caller, now } = context;
+  const { db, caller } = context;
+  refuseFutureBirth(context, input.birthDate);
   const id = input.id ?? randomUUID();
   if (!(await existingRecord(context, "patients", input.id))) {
     await refuseErased(context, id);
@@ -71,16 +91,7 @@ export async function createPatient(context: Context<Therapist>, input: ParsedBo
     if (count >= limits.patientsPerPractice) throw new Refusal("too_many_patients");
     await db
       .insertInto("patients")
-      .values({
-        ...input,
-        ...(await newInvite(context)),
-        id,
-        practiceId: caller.practiceId,
-        diagnosisNote: input.diagnosisNote ?? "",
-        status: "invited",
-        timeZone: caller.timeZone,
-        createdAt: now,
-      })
+      .values({ ...newPatientRow(context, id, input), ...(await newInvite(context)) })
       .execute();
     announcePatient(context, id);
   }
@@ -93,6 +104,7 @@ export async function updatePatient(
   input: ParsedBody<"PATCH /patients/:id">,
 ) {
   await ownPatient(context, id);
+  refuseFutureBirth(context, input.birthDate);
   await context.db
     .updateTable("patients")
     .set({ ...input, id })
@@ -117,5 +129,9 @@ export async function invitePatient(context: Context<Therapist>, id: string) {
 export async function deletePatient(context: Context<Therapist>, id: string) {
   await ownPatient(context, id);
   await erasePatient(context, id);
-  announcePatient(context, id);
+  // Any answer may have named them, and no device should keep one.
+  announce(
+    context,
+    Object.keys(contract).filter((key): key is QueryRouteKey => key.startsWith("GET ")),
+  );
 }

@@ -20,6 +20,7 @@ const rateLimits = {
   resetCodeByEmail: { points: 10, duration: 15 * MINUTE },
   resetCodeByAddress: { points: 50, duration: 15 * MINUTE },
   joinByAccount: { points: 10, duration: HOUR },
+  importByAccount: { points: 1000, duration: HOUR },
   joinByAddress: { points: 50, duration: HOUR },
 };
 

@@ -83,18 +83,21 @@ function numberTerm(typed: string): Term {
 }
 
 function wordTerm(typed: string): Term {
-  const spellings = spellingsOf(typed).map((text) => ({ text, start: ` ${text}`, whole: ` ${text} ` }));
+  const spellings = spellingsOf(typed).map((written) => {
+    const text = wordsOf(written).join(" ");
+    // A longer text is also found within a word, as German joins its diagnoses: "Kreuzbandriss".
+    const inDetails = text.length > 3 ? text : ` ${text}${text.length < 2 ? " " : ""}`;
+    return { text, start: ` ${text}`, whole: ` ${text} `, inDetails };
+  });
   return {
     word: spellings[0]?.text,
     rankIn({ name, details }) {
       let rank = ranks.none;
-      for (const { text, start, whole } of spellings) {
+      for (const { text, start, whole, inDetails } of spellings) {
         if (name.includes(start))
           rank = Math.min(rank, name.includes(whole) ? ranks.wholeWord : ranks.wordStart);
         else if (text.length > 2 && name.includes(text)) rank = Math.min(rank, ranks.withinWord);
-        // Within a word too, as German joins its diagnoses: "Kreuzbandriss".
-        else if (text.length > 2 && details.includes(text.length > 3 ? text : start))
-          rank = Math.min(rank, ranks.detail);
+        else if (details.includes(inDetails)) rank = Math.min(rank, ranks.detail);
       }
       return rank;
     },
