@@ -2,11 +2,9 @@ import { memo } from "react";
 import { View } from "react-native";
 
 import { Card } from "@/components/Card";
-import { Checkbox } from "@/components/Checkbox";
 import { ExerciseThumb } from "@/components/exercises/ExerciseThumb";
 import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
-import { SteadyTaps } from "@/components/SteadyTaps";
 import { SyncStatus } from "@/components/sync/SyncStatus";
 import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
@@ -18,10 +16,11 @@ import { i18n } from "@/lib/i18n";
 import type { Exercise } from "@shared/api/exercises";
 
 import type { EntryFacts } from "./entryFacts";
+import { Tick } from "./Tick";
 
 export interface EntryActions {
   open: (itemId: string) => void;
-  toggle: (itemId: string) => void;
+  toggle: (itemId: string) => Promise<unknown>;
   showMenu: (itemId: string) => void;
 }
 
@@ -64,15 +63,12 @@ function EntryCardView({ facts, exercise, actions }: EntryCardProps) {
         </View>
       </Main>
       {actions && (
-        <SteadyTaps meaning={facts.lastLogId ?? ""} style={styles.tick}>
-          <Checkbox
-            large
-            hideLabel
-            label={i18n.t("today.tick", { title })}
-            checked={facts.isDone}
-            onChange={() => actions.toggle(itemId)}
-          />
-        </SteadyTaps>
+        <Tick
+          label={i18n.t("today.tick", { title })}
+          checked={facts.isDone}
+          onToggle={() => actions.toggle(itemId)}
+          style={styles.tick}
+        />
       )}
       {facts.changes.map((change) => (
         <Text key={change} variant="row" color="secondary" style={styles.change}>

@@ -40,12 +40,12 @@ export function useEntryActions(day: Day, history: Parameters<typeof dayOf>[0]) 
     }
     return {
       open: openPlayer,
-      toggle(itemId) {
+      async toggle(itemId) {
         const { entry, title } = find(itemId);
         if (!entry) return;
         // A card stays where it was tapped until the screen is left, or the next would slide under the finger.
         setKeptIn((kept) => ({ [itemId]: entry.state, ...kept }));
-        void (entry.state === "done" ? untick(entry, title) : logDone(itemId, title));
+        await (entry.state === "done" ? untick(entry, title) : logDone(itemId, title));
       },
       showMenu(itemId) {
         const { entry, title } = find(itemId);

@@ -5,7 +5,7 @@ export function keepAppOffline() {
   const register = async () => {
     const registration = await navigator.serviceWorker.register("/app/sw.js");
     // A tab may stay open for days, and a browser looks for updates only when a page loads.
-    document.addEventListener("visibilitychange", () => void registration.update().catch(() => {}));
+    document.addEventListener("visibilitychange", () => void registration?.update().catch(() => {}));
   };
   setTimeout(() => register().catch(() => {}), afterFirstPaintMs);
 }
