@@ -28,12 +28,13 @@ const doseKeyOf = ({ sets, reps, holdSeconds, side }: ItemRevision) => [sets, re
 
 export const isFinished = (attempt: Attempt | undefined) => (attempt?.run.finishedAt ?? null) !== null;
 
+const isRecent = ({ localDate, touchedAt }: Attempt) =>
+  localDate === currentDateIn() || Date.now() - touchedAt < KEPT_PAST_MIDNIGHT_MS;
+
 /** The stored attempt, unless it is too old or of another dose to go on with. */
 export function resumable(attempt: Attempt | undefined, item: ItemRevision) {
   if (!attempt || isFinished(attempt)) return attempt;
-  const isRecent =
-    attempt.localDate === currentDateIn() || Date.now() - attempt.touchedAt < KEPT_PAST_MIDNIGHT_MS;
-  return isRecent && attempt.doseKey === doseKeyOf(item) ? attempt : undefined;
+  return isRecent(attempt) && attempt.doseKey === doseKeyOf(item) ? attempt : undefined;
 }
 
 export const attemptAt = (item: ItemRevision) => resumable(useAttempts.getState().byItem[item.itemId], item);
@@ -48,7 +49,10 @@ export function changeAttempt(item: ItemRevision, change: Partial<Attempt>) {
     localDate: known && !change.run ? known.localDate : currentDateIn(),
     ...change,
   };
-  useAttempts.setState(({ byItem }) => ({ byItem: { ...byItem, [item.itemId]: attempt } }));
+  const others = Object.entries(useAttempts.getState().byItem).filter(
+    ([, other]) => other && (isFinished(other) || isRecent(other)),
+  );
+  useAttempts.setState({ byItem: { ...Object.fromEntries(others), [item.itemId]: attempt } });
 }
 
 export function dropAttempt(itemId: string) {
