@@ -44,5 +44,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.accentWash,
   },
-  words: { flex: 1, paddingTop: 2 },
+  words: { flex: 1, minWidth: 0, paddingTop: 2 },
 }));

@@ -66,5 +66,5 @@ const useStyles = makeStyles(({ colors }) => ({
   divider: { borderTopWidth: 1, borderTopColor: colors.track },
   current: { backgroundColor: colors.accentWash },
   words: { rowGap: 0 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
 }));

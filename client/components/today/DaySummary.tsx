@@ -79,4 +79,4 @@ export function DaySummary({ day }: { day: Day }) {
   );
 }
 
-const styles = StyleSheet.create({ cheer: { minHeight: size.button }, grow: { flex: 1 } });
+const styles = StyleSheet.create({ cheer: { minHeight: size.button }, grow: { flex: 1, minWidth: 0 } });

@@ -51,5 +51,5 @@ export function MyFigures({ progress }: { progress: Progress }) {
 const styles = StyleSheet.create({
   tiles: { alignItems: "stretch" },
   tile: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
 });
