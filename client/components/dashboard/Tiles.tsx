@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Stack } from "@/components/Stack";
+import { useTodaysAppointments } from "@/hooks/useAppointments";
 import { useChats } from "@/hooks/useChat";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useWaitingVideos } from "@/hooks/useVideos";
@@ -9,15 +10,10 @@ import { navigationRef, openTab } from "@/navigation/navigationRef";
 
 import { Tile } from "./Tile";
 
-interface TilesProps {
-  today: string;
-  appointmentCount: number | undefined;
-  lowCount: number;
-}
-
-export function Tiles({ today, appointmentCount, lowCount }: TilesProps) {
+export function Tiles({ today, lowCount }: { today: string; lowCount: number }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const appointmentCount = useTodaysAppointments().data?.length;
   const videoCount = useWaitingVideos().data?.length;
   const chatCount = useChats().data?.filter((chat) => chat.unread > 0).length;
 

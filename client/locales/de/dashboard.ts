@@ -11,7 +11,7 @@ export default {
     add: "Ersten Patienten anlegen",
     import: "Patientenliste importieren",
   },
-  appointments: { title: "Heutige Termine", none: "Heute keine Termine." },
+  appointments: { title: "Heutige Termine", none: "Heute keine Termine.", completed: "Erledigt" },
   low: { title: "Unter 50 % in den letzten 7 Tagen", none: "Niemand liegt unter 50 %." },
   ending: { title: "Bald endende Pläne", lastDay: "Letzter Tag: {{day}}" },
   comments: "Neue Kommentare",

@@ -11,7 +11,7 @@ export default {
     add: "Add your first patient",
     import: "Import a patient list",
   },
-  appointments: { title: "Today's appointments", none: "No appointments today." },
+  appointments: { title: "Today's appointments", none: "No appointments today.", completed: "Completed" },
   low: { title: "Under 50 % in the last 7 days", none: "Nobody is under 50 %." },
   ending: { title: "Plans about to end", lastDay: "Last day: {{day}}" },
   comments: "Recent comments",

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/Button";
 import { EndingPlansList, LowAdherenceList, RecentCommentsList } from "@/components/dashboard/PatientLists";
 import { Tiles } from "@/components/dashboard/Tiles";
+import { TodaysAppointments } from "@/components/dashboard/TodaysAppointments";
 import { EmptyState } from "@/components/EmptyState";
 import { QueryState } from "@/components/QueryState";
 import { Screen } from "@/components/Screen";
@@ -19,7 +20,14 @@ import type { ScreenProps } from "@/navigation/types";
 import { lowAdherenceFirst } from "@shared/adherence/summary";
 import type { Patient } from "@shared/api/patients";
 
-const refresh = () => invalidateRoutes(["GET /patients", "GET /recent-comments"]);
+const refresh = () =>
+  invalidateRoutes([
+    "GET /patients",
+    "GET /recent-comments",
+    "GET /appointments",
+    "GET /videos",
+    "GET /chats",
+  ]);
 
 export default function DashboardScreen({ navigation }: ScreenProps<"Dashboard">) {
   const { t } = useTranslation();
@@ -76,9 +84,10 @@ function Overview({ all, today }: { all: Patient[]; today: string }) {
 
   return (
     <>
-      <Tiles today={today} appointmentCount={undefined} lowCount={low.length} />
+      <Tiles today={today} lowCount={low.length} />
       <Stack style={isWide && styles.columns}>
         <Stack grow={isWide}>
+          <TodaysAppointments patientsById={patientsById} />
           <LowAdherenceList patients={low} />
         </Stack>
         <Stack grow={isWide}>
