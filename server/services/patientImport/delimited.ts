@@ -1,6 +1,6 @@
 import { errorCodes } from "@shared/api/errors";
 import { limits } from "@shared/limits";
-import Papa from "papaparse";
+import type Parser from "papaparse";
 import { Refusal } from "../../errors";
 import { MOST_EXTRA_LINES, SPREADSHEET_ROWS, type Sheet } from "./table";
 
@@ -8,7 +8,7 @@ import { MOST_EXTRA_LINES, SPREADSHEET_ROWS, type Sheet } from "./table";
  * The separator that gives the most rows of one width. The parser's own guess wants all rows alike, which a
  * title or names such as "Müller, Jörg" defeat.
  */
-function separatorOf(text: string) {
+function separatorOf(text: string, Papa: typeof Parser) {
   const head = text.trimStart().slice(0, 100_000);
   const isJustNames = !/,\S|,.*,|[\d@\t;|]/.test(head);
   if (isJustNames) return "\t";
@@ -25,11 +25,12 @@ function separatorOf(text: string) {
   return scored.reduce((best, next) => (next.score > best.score ? next : best)).delimiter;
 }
 
-export function readDelimited(text: string): Sheet {
+export async function readDelimited(text: string): Promise<Sheet> {
+  const { default: Papa } = await import("papaparse");
   const rows: string[][] = [];
   let filled = 0;
   Papa.parse<string[]>(text, {
-    delimiter: separatorOf(text),
+    delimiter: separatorOf(text, Papa),
     newline: "\n",
     fastMode: false,
     step({ data, errors }) {

@@ -9,6 +9,7 @@ import type { Context, Therapist } from "../access";
 import { announce } from "../announce";
 import { newPatientRow } from "../patients";
 import { countTry } from "../rateLimits";
+import { previewOf } from "./preview";
 
 const ROWS_PER_INSERT = 500;
 
@@ -23,8 +24,6 @@ function knownPatients({ db, caller }: Context<Therapist>) {
 export async function previewImport(context: Context<Therapist>, bytes: Uint8Array, options: ImportOptions) {
   const { platform, caller, now } = context;
   await countTry(platform, { importByAccount: caller.userId });
-  // The file readers are large, and most server processes never need them.
-  const { previewOf } = await import("./preview");
   return previewOf(bytes, options, await knownPatients(context), localDateAt(now, caller.timeZone));
 }
 

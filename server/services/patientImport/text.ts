@@ -1,5 +1,3 @@
-import chardet from "chardet";
-import iconv from "iconv-lite";
 import { Refusal } from "../../errors";
 
 const SAMPLE_BYTES = 65_536;
@@ -10,7 +8,13 @@ function sampleOf(bytes: Uint8Array) {
   return bytes.subarray(start, start + SAMPLE_BYTES);
 }
 
-export function decodeText(bytes: Uint8Array, encoding = chardet.detect(sampleOf(bytes)) ?? "") {
-  if (!iconv.encodingExists(encoding)) throw new Refusal("import_unreadable");
-  return iconv.decode(bytes, encoding);
+export type Decode = (bytes: Uint8Array, encoding?: string) => string;
+
+export async function loadDecoder(): Promise<Decode> {
+  const { default: chardet } = await import("chardet");
+  const { default: iconv } = await import("iconv-lite");
+  return (bytes, encoding = chardet.detect(sampleOf(bytes)) ?? "") => {
+    if (!iconv.encodingExists(encoding)) throw new Refusal("import_unreadable");
+    return iconv.decode(bytes, encoding);
+  };
 }

@@ -1,8 +1,7 @@
 import { limits } from "@shared/limits";
-import ICAL from "ical.js";
 import { Refusal } from "../../errors";
 import type { Sheet } from "./table";
-import { decodeText } from "./text";
+import type { Decode } from "./text";
 
 type Property = [name: string, parameters: { type?: string | string[] }, type: string, value: unknown];
 
@@ -34,7 +33,7 @@ function unfold(card: string) {
 }
 
 /** Version 2.1, which Android and Outlook write, has bare parameters and quoted-printable values. */
-function asVersion3(line: string) {
+function modernised(line: string, decode: Decode) {
   const [, name, parameters = "", written = ""] = (line.length < 5000 && wantedLine.exec(line)) || [];
   if (!name) return [];
   let value = written;
@@ -43,7 +42,7 @@ function asVersion3(line: string) {
       String.fromCharCode(parseInt(hex, 16)),
     );
     const charset = /CHARSET=([\w-]+)/i.exec(parameters)?.[1];
-    value = decodeText(Buffer.from(octets, "latin1"), charset).replace(/\r\n?|\n/g, "\\n");
+    value = decode(Buffer.from(octets, "latin1"), charset).replace(/\r\n?|\n/g, "\\n");
   }
   const type =
     /fax|cell|home/i.exec(parameters.replace(/home(?=.*(fax|cell))/i, ""))?.[0].toLowerCase() ?? "other";
@@ -51,9 +50,7 @@ function asVersion3(line: string) {
   return [`${name};TYPE=${type}${/BDAY|TEL/i.test(name) ? ";VALUE=text" : ""}:${value}`];
 }
 
-function rowOf(card: string) {
-  const lines = ["BEGIN:VCARD", "VERSION:4.0", ...unfold(card).flatMap(asVersion3), "END:VCARD"];
-  const properties = ICAL.parse(lines.join("\r\n"))[1] as Property[];
+function rowOf(properties: Property[]) {
   const partsOf = (name: string, type?: string) => {
     const found = properties.find(
       ([own, { type: ownType }]) => own === name && (type ? ownType === type : ownType !== "fax"),
@@ -77,8 +74,13 @@ function rowOf(card: string) {
   ];
 }
 
-export function readVCards(text: string): Sheet {
+export async function readVCards(text: string, decode: Decode): Promise<Sheet> {
+  const { default: ICAL } = await import("ical.js");
   const cards = text.split(/^BEGIN:VCARD[ \t]*$/im).slice(1);
   if (cards.length > limits.importRows) throw new Refusal("import_too_many_rows");
-  return { name: null, rows: [header, ...cards.map(rowOf)], firstLine: 0 };
+  const rows = cards.map((card) => {
+    const lines = unfold(card).flatMap((line) => modernised(line, decode));
+    return rowOf(ICAL.parse(["BEGIN:VCARD", "VERSION:4.0", ...lines, "END:VCARD"].join("\r\n"))[1]);
+  });
+  return { name: null, rows: [header, ...rows], firstLine: 0 };
 }

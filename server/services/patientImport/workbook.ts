@@ -1,6 +1,4 @@
 import { limits } from "@shared/limits";
-import { Unzip, UnzipInflate, zipSync } from "fflate";
-import readXlsxFile from "read-excel-file/universal";
 import { Refusal } from "../../errors";
 import { MOST_COLUMNS, SPREADSHEET_ROWS, type Sheet } from "./table";
 
@@ -9,7 +7,8 @@ const MOST_PARTS = 2000;
 const MOST_CELLS = limits.importRows * MOST_COLUMNS;
 
 /** Counts what really comes out, since the sizes that an archive declares may be false. */
-function unpack(bytes: Uint8Array) {
+async function unpack(bytes: Uint8Array) {
+  const { Unzip, UnzipInflate } = await import("fflate");
   const parts = new Map<string, Buffer>();
   let [size, count] = [0, 0];
   const archive = new Unzip((file) => {
@@ -55,8 +54,10 @@ function textOf(cell: unknown) {
 }
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
+  const { zipSync } = await import("fflate");
+  const { default: readXlsxFile } = await import("read-excel-file/universal");
   try {
-    const parts = unpack(bytes);
+    const parts = await unpack(bytes);
     const cells = [...parts.values()].reduce((sum, part) => sum + cellsSpanned(part.toString("latin1")), 0);
     if (cells > MOST_CELLS) throw new Refusal("import_too_many_rows");
     // Packed again, so that the reader sees just what was measured.
