@@ -3,11 +3,21 @@ import { demoHash, hasDemo } from "@catalogue/demos";
 import type { exerciseRoutes } from "@shared/api/exercises";
 import { demoFiles } from "@shared/exercises/demoPaths";
 import { Refusal } from "../errors";
-import { catalogue, catalogueIds } from "../services/catalogue";
+import { catalogueIds } from "../services/catalogue";
+import { listExercises } from "../services/exercises";
+import { listFavourites, setFavourite } from "../services/favouriteExercises";
+import { changeExercise, countPatientsUsing, createExercise, deleteExercise } from "../services/ownExercises";
 import type { Handlers } from "./handler";
 
-export const exerciseHandlers: Partial<Handlers<typeof exerciseRoutes>> = {
-  "GET /exercises": (_context, { query }) => catalogue[query.lang],
+export const exerciseHandlers: Handlers<typeof exerciseRoutes> = {
+  "GET /exercises": (context, { query }) => listExercises(context, query),
+  "POST /exercises": (context, { body }) => createExercise(context, body),
+  "PATCH /exercises/:id": (context, { params, body }) => changeExercise(context, params.id, body),
+  "DELETE /exercises/:id": (context, { params }) => deleteExercise(context, params.id),
+  "GET /exercises/:id/usage": (context, { params }) => countPatientsUsing(context, params.id),
+  "GET /favourite-exercises": listFavourites,
+  "PUT /favourite-exercises/:id": (context, { params }) => setFavourite(context, params.id, true),
+  "DELETE /favourite-exercises/:id": (context, { params }) => setFavourite(context, params.id, false),
   "GET /demos/:exerciseId/:hash/:file": async ({ platform }, { params, response }) => {
     const { exerciseId, hash, file } = params;
     const kind = demoFiles.find((name) => file === `${name}.webp`);

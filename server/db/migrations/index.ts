@@ -3,6 +3,7 @@ import * as accounts from "./0001-accounts";
 import * as practices from "./0002-practices";
 import * as media from "./0003-media";
 import * as plans from "./0004-plans";
+import * as exercises from "./0005-exercises";
 import * as templates from "./0008-templates";
 
 /** Never edit one that has been released: add the next. */
@@ -11,5 +12,6 @@ export const migrations: Record<string, Migration> = {
   "0002-practices": practices,
   "0003-media": media,
   "0004-plans": plans,
+  "0005-exercises": exercises,
   "0008-templates": templates,
 };
