@@ -1,0 +1,3 @@
+import type { Movements } from "../../figure/movement";
+
+export default {} satisfies Movements;

@@ -1,0 +1,11 @@
+import type { Movements } from "../../figure/movement";
+
+export default {
+  "adductor-squeeze": {
+    start: "hook-lying, hip out 6",
+    props: "ball knee",
+    show: "adductors",
+    view: "25 30",
+    arrows: "knee push in",
+  },
+} satisfies Movements;

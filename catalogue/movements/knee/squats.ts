@@ -1,0 +1,6 @@
+import type { Movements } from "../../figure/movement";
+
+export default {
+  "mini-squat": { start: "standing, hand on chairBack", moves: "knee 50, hip 48", show: "quads" },
+  "wall-sit": { start: "wall-lean, hip 26", moves: "knee 80", play: "hold", show: "quads" },
+} satisfies Movements;

@@ -1,0 +1,10 @@
+import type { Movements } from "../../figure/movement";
+
+export default {
+  "wall-angel": {
+    start: "wall-lean, arm w",
+    moves: "arm y, elbow 15 turn -85",
+    show: "shoulder",
+    view: "front",
+  },
+} satisfies Movements;

@@ -1,0 +1,12 @@
+import type { Movements } from "../../figure/movement";
+
+export default {
+  "band-external-rotation": {
+    start: "standing, r.arm bent, r.shoulder turn -40, r.hand grip",
+    moves: "r.shoulder turn 55",
+    props: "band r.hand anchor left 70",
+    show: "r.shoulderBack",
+    view: "0 14",
+    zoom: "upper",
+  },
+} satisfies Movements;
