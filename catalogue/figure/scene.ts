@@ -161,7 +161,9 @@ export class Scene {
         : [];
     const isUnderTop = ({ name }: Layer) => covers.length > 0 && /thigh|shank|trunk/.test(name);
     const shapes = [
-      ...this.furniture.flatMap((piece) => piece.shapes),
+      ...this.furniture
+        .filter(({ name }) => this.isShown("trunk") || name !== "chair")
+        .flatMap((piece) => piece.shapes),
       ...layers.filter(isUnderTop).flatMap((layer) => layer.shapes),
       ...covers,
       ...layers.filter((layer) => !isUnderTop(layer)).flatMap((layer) => layer.shapes),

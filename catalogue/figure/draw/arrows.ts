@@ -92,26 +92,20 @@ function busiest(sweep: Sweep, shown: (part: Landmark) => boolean): Landmark[] {
       pathOf(sweep, part).every((point) => inside(sweep.window, point) > 0),
   );
   if (visible.length === 0) return [];
-  const first = best(
-    visible,
-    (part) => travel(pathOf(sweep, part)) * (part.name === "pelvis" ? 1.25 : part.name[0] === "l" ? 0.95 : 1),
-  );
-  const path = pathOf(sweep, first);
-  const heading = (points: Point[]): Point => [
-    points.at(-1)![0] - points[0]![0],
-    points.at(-1)![1] - points[0]![1],
-  ];
+  const heading = (part: Landmark): Point => {
+    const path = pathOf(sweep, part);
+    return [path.at(-1)![0] - path[0]![0], path.at(-1)![1] - path[0]![1]];
+  };
+  const reach = (part: Landmark) => gap(heading(part), [0, 0]) + 0.3 * travel(pathOf(sweep, part));
+  // A hand that is only carried along by the trunk should not win over it.
+  const favour = ({ name }: Landmark) => (/pelvis|chest/.test(name) ? 1.3 : name[0] === "l" ? 0.9 : 1);
+  const first = best(visible, (part) => reach(part) * favour(part));
+  const end = (part: Landmark) => pathOf(sweep, part).at(-1)!;
   const second = visible.find((part) => {
-    const other = pathOf(sweep, part);
-    const isApart = gap(other.at(-1)!, path.at(-1)!) > sweep.window.width * 0.25;
-    const differs = gap(heading(other), heading(path)) > travel(path) * 0.4;
-    return (
-      part.limb !== first.limb &&
-      part.limb.includes(".") &&
-      isApart &&
-      differs &&
-      travel(other) > travel(path) * 0.6
-    );
+    const isApart = gap(end(part), end(first)) > sweep.window.width * 0.22;
+    const differs = gap(heading(part), heading(first)) > reach(first) * 0.12;
+    const areLimbs = part.limb !== first.limb && part.limb.includes(".") && first.limb.includes(".");
+    return areLimbs && isApart && differs && reach(part) > reach(first) * 0.7;
   });
   return second ? [first, second] : [first];
 }
@@ -146,8 +140,10 @@ export function planArrows(
       const long = (window.width * 0.045) / Math.hypot(x, y);
       const offset = offsetOf(words.slice(2));
       const place = add(locate(skeletons.at(-1)!, part), offset ?? [0, 0, 0]);
-      const path = [-long, long].map((along) => camera.project(add(place, direction, along)));
-      return [{ path: offset ? path : clearOfBody(path, sweep, shown), isForce: true }];
+      // A squeeze is drawn from outside, so that its two arrows do not meet.
+      const lead = words[1] === "in" ? -long - part.radius - 3 : 0;
+      const path = [lead - long, lead + long].map((along) => camera.project(add(place, direction, along)));
+      return [{ path: offset || lead ? path : clearOfBody(path, sweep, shown), isForce: true }];
     }),
   );
 }

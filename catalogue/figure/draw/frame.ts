@@ -13,7 +13,7 @@ export interface Window {
   height: number;
 }
 
-const DIGITS = "r.wrist r.thumb r.index r.middle r.little r.forearm";
+const DIGITS = "r.wrist r.thumb r.index r.middle r.little";
 
 const closeUps: Record<string, string> = {
   whole: "nose crown pelvis chest shoulder elbow hand middle knee heel toeTip",
@@ -24,7 +24,7 @@ const closeUps: Record<string, string> = {
   arm: "r.shoulder r.elbow r.hand r.middle",
   forearm: `${DIGITS} r.elbow`,
   hand: DIGITS,
-  hands: "wrist thumb index middle little forearm",
+  hands: "wrist thumb index middle little",
   legs: "pelvis knee heel toeTip",
   shins: "knee heel toeTip",
   feet: "calf heel toeTip",

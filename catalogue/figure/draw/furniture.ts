@@ -121,7 +121,9 @@ const builders: Record<string, Builder> = {
   bed: ({ camera, low, high, touches }) => {
     const sitsOnEdge = touches.every(({ part }) => part === "pelvis");
     const [from, to] = boundsOf(
-      sitsOnEdge ? [add(low, [-30, 0, -60]), add(high, [14, 0, 60])] : [low, high],
+      sitsOnEdge
+        ? [add(low, [-30, 0, -60]), add(high, [14, 0, 60])]
+        : [low, add(high, [touches.some(({ part }) => part === "chest") ? 26 : 0, 0, 0])],
       [13, 0, 20],
     );
     const top = surfaces.bed!.height!;

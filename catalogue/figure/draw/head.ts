@@ -62,8 +62,8 @@ function eyeShapes(figure: Figure): Shape[] {
     const z = 3.1 * sign + 0.75 * (value("side") - value("in") * sign);
     return [
       brow,
-      { polygons: outline(["head", 8.5, 5.2, 3.1 * sign, 0.75, 0.85, 1.45]), fill: colours.white },
-      { polygons: outline(["head", 8.8, 5.2 + 0.45 * value("up"), z, 0.55, 0.72, 0.7]), fill: "#2b2226" },
+      { polygons: outline(["head", 8.5, 5.2, 3.1 * sign, 0.7, 0.62, 1.3]), fill: colours.white },
+      { polygons: outline(["head", 8.65, 5.2 + 0.4 * value("up"), z, 0.55, 0.64, 0.66]), fill: "#2b2226" },
     ];
   });
 }
@@ -84,8 +84,8 @@ function mouthShapes(figure: Figure, jaw: Vector): Shape[] {
   if (open < 0.12) return line.length > 1 ? [{ line, stroke: colours.lips, width: 0.5 }] : [];
 
   const shapes: Shape[] = [
-    { polygons: outline(["head", x - 0.5, y, z, 1.2, open + 0.4, wide + 0.3]), fill: colours.lips },
-    { polygons: outline(["head", x - 0.4, y, z, 0.9, open, wide - 0.15]), fill: colours.mouth },
+    { polygons: outline(["head", x - 0.7, y, z, 0.9, open + 0.4, wide + 0.3]), fill: colours.lips },
+    { polygons: outline(["head", x - 0.65, y, z, 0.7, open, wide - 0.15]), fill: colours.mouth },
   ];
   const [out, up, side] = [value("tongue"), value("tongue.up"), value("tongue.side")];
   if (out + Math.abs(up) + Math.abs(side) < 0.05) return shapes;
@@ -111,7 +111,12 @@ export function headLayer(figure: Figure): Layer {
   const puff = valueOf(pose, "cheeks") * 1.6;
   const cheeks: Section = ["head", 3.6, 0.8, 0, 6, 4.6, 6.1 + puff];
   const chin: Section = ["head", ...add([6.5, -3.5, 0], jaw), 2.6, 2.3, 2.7];
-  const face = [...outline(SKULL, cheeks, chin), ...outline(["head", 0.5, -0.5, 0, 3, 3, 5], chin)];
+  const lips: Section = ["head", ...add([7.2, -0.6, 0], jaw, 0.4), 2.3, 2.6, 3];
+  const face = [
+    ...outline(lips, chin),
+    ...outline(SKULL, cheeks, chin),
+    ...outline(["head", 0.5, -0.5, 0, 3, 3, 5], chin),
+  ];
   const nose = outline(["head", 9.4, 5.2, 0, 0.6], ["head", 10.5, 2.3, 0, 1.1, 0.9, 1.1]);
   const bun: Shape[] = look.hasBun
     ? [{ polygons: outline(["head", -6.5, 14.5, 0, 3.9]), fill: look.hair }]

@@ -1,5 +1,7 @@
 import { sides, type Side } from "../body/controls";
+import { boneIndex } from "../body/skeleton";
 import { clausesOf, lookUp } from "../movement";
+import { dot } from "../vector";
 import { smooth } from "./camera";
 import { colours } from "./palette";
 import { blobsOf, type Figure, type Section } from "./sections";
@@ -26,7 +28,7 @@ const spindle = (
 
 // prettier-ignore
 const areas: Record<string, Area> = {
-  jaw: ["head", ["head", 3, 2, 5.3, 1.5], ["head", 3.6, -1.2, 4, 1.7]],
+  jaw: ["head", ["head", 3, 2, 5.6, 1.1], ["head", 3.2, -0.8, 4.4, 1.4]],
   neckFront: spindle("trunk", "neck", 3, 1.6, 7.5, 0.5, 1.6),
   neckBack: spindle("trunk", "neck", -1.4, 1.8, 9, 0, 1.8),
   neckSide: spindle("trunk", "neck", 0.8, 2.8, 9, 0, 1.7),
@@ -100,6 +102,9 @@ export function highlightShapes(
   { sections, side }: Highlight,
   pulse: number,
 ): Shape[] {
+  // The jaw muscle lies on the skin, so the far one would show through the face.
+  const outward = dot(skeleton[boneIndex.head!]!.axes[2], camera.toward) * (side === "r" ? 1 : -1);
+  if (sections[0]![0] === "head" && outward < -0.2) return [];
   const grown = (factor: number) =>
     sections.map(([bone, x, y, z, deep, long = deep, wide = deep]): Section => [
       bone,

@@ -18,14 +18,22 @@ export interface KeyPose extends Intent {
 }
 
 const EXACT_STIFFNESS = 2.5;
-const HELD_FACTOR = 2.5;
+const HELD_FACTOR = 4;
+/** An upright trunk likes to stay upright; a lying one follows its contacts. */
+const LYING_STIFFNESS = 0.06;
 const indicesOf = (names: string) => names.split(" ").map((name) => controlIndex[name]!);
 const ROOT_PLACE = indicesOf("x y z");
 const HINGES = indicesOf("r.knee l.knee r.elbow l.elbow");
 
-export function stiffnessOf({ exact, held }: Pick<Intent, "exact" | "held">): Float64Array {
+export function stiffnessOf({
+  exact,
+  held,
+  angles,
+}: Pick<Intent, "exact" | "held" | "angles">): Float64Array {
+  const isLying = angles[controlIndex.lying!] !== 0;
   return Float64Array.from(controls, ({ stiffness = 0, name }, control) => {
     if (stiffness === 0 || name.includes("thumb")) return 0;
+    if (isLying && name === "body" && !held.has(control)) return LYING_STIFFNESS;
     return exact.has(control) ? EXACT_STIFFNESS : stiffness * (held.has(control) ? HELD_FACTOR : 1);
   });
 }

@@ -65,7 +65,7 @@ function between(from: KeyPose, to: KeyPose, blend: Pose, share: number, walls: 
     blend[controlIndex[`${limb[0]}.knee`]!]! += 28 * arc;
     blend[controlIndex[`${limb[0]}.hip`]!]! += 14 * arc;
   }
-  const stiffness = stiffnessOf({ exact: new Set(), held: to.held });
+  const stiffness = stiffnessOf({ ...to, exact: new Set() });
   // With nothing to stand on, as in a jump, the body keeps to its blended path.
   for (const name of ["x", "y", "z"]) stiffness[controlIndex[name]!] = 0.05;
   const body = solve({

@@ -13,10 +13,10 @@ const onBack = (surface: string) =>
 const supine = (surface: string) => `${onBack(surface)}, hip out 2, ankle -15, heel rests ${surface}`;
 const prone = (surface: string) =>
   `lying 90, ankle -55, hip 6 out 2, knee 6, neck -8, pelvis on ${surface}, chest on ${surface}, ` +
-  `knee rests ${surface}, toeTip rests ${surface}`;
+  `knee rests ${surface}, instep rests ${surface} up 1`;
 const ARMS_ALONG = "shoulder 8 out 12, elbow 4 turn -80";
 const HANDS_DOWN = "hand on floor, shoulder 80 out 3, elbow 0";
-const KNEES_DOWN = "knee on floor, ankle -55, toeTip rests floor";
+const KNEES_DOWN = "knee on floor, ankle -55, instep rests floor up 1.5";
 const FOREARMS_DOWN = "elbow 90 turn -80, hand flat, forearm on floor";
 const TOES_DOWN = "ankle 5, toes 75, toes on floor";
 
@@ -50,6 +50,10 @@ export const positions: Record<string, Position> = {
   "sitting-table": {
     pose: `${seated("chair", 85)}, r.shoulder 30 out 8, r.elbow 62 turn -85, r.elbow on table up -2, r.forearm slides table up -2`,
   },
+  "hand-up": {
+    pose: `${seated("chair", 85)}, r.arm forward, r.elbow 90 turn -90, r.hand flat`,
+    view: "-25 5",
+  },
   "long-sitting": { pose: "hip 86 out 3, ankle -10, pelvis on floor, heel rests floor, arm lap" },
   "floor-sitting": {
     pose: "body -18, hip 108 out 4, knee 95, ankle -35, pelvis on floor, foot on floor, hand on floor, shoulder -42 out 12 turn 60, elbow 5",
@@ -61,6 +65,7 @@ export const positions: Record<string, Position> = {
   prone: { pose: `${prone("floor")}, arm pillow` },
   "prone-arms-down": { pose: `${prone("floor")}, ${ARMS_ALONG}` },
   "prone-bed": { pose: `${prone("bed")}, ${ARMS_ALONG}` },
+  "prone-hands": { pose: `${prone("floor")}, hand on floor, shoulder 0 out 62 turn 55, elbow 135` },
   "prone-forearms": {
     pose: `${prone("floor")}, lift chest, body -8, hip -2, lumbar -24, thoracic -10, neck 0, shoulder 52 out 4, ${FOREARMS_DOWN}`,
   },
@@ -75,9 +80,9 @@ export const positions: Record<string, Position> = {
   kneeling: { pose: `shoulder out 7, elbow 8, hip out 2, knee 92, ${KNEES_DOWN}` },
   "heel-sitting": { pose: `hip 66 out 3, knee 156, ${KNEES_DOWN}, ankle -62, arm lap` },
   "half-kneeling": {
-    pose: "r.knee 92, r.ankle -55, r.knee on floor, r.toeTip rests floor, l.hip 88, l.knee 88, l.foot on floor, arm hips",
+    pose: "r.knee 92, r.ankle -55, r.knee on floor, r.instep rests floor up 1.5, l.hip 88, l.knee 88, l.foot on floor, arm hips",
   },
   "half-kneeling-left": {
-    pose: "l.knee 92, l.ankle -55, l.knee on floor, l.toeTip rests floor, r.hip 88, r.knee 88, r.foot on floor, arm hips",
+    pose: "l.knee 92, l.ankle -55, l.knee on floor, l.instep rests floor up 1.5, r.hip 88, r.knee 88, r.foot on floor, arm hips",
   },
 };

@@ -34,7 +34,10 @@ const floor = clearanceGoals({});
 export function solveReach(pose: Pose, reach: Reach, exact: ReadonlySet<number>): Pose {
   const stiffness = new Float64Array(controls.length);
   for (const control of limbControls[reach.part.limb] ?? []) {
-    if (!exact.has(control)) stiffness[control] = controls[control]!.stiffness ?? 0;
+    const { name, stiffness: usual = 0 } = controls[control]!;
+    // A leg gets there by hip and knee, not by twisting its foot.
+    if (!exact.has(control) && !/ankle|toes/.test(name))
+      stiffness[control] = name.endsWith("hip.turn") ? 0.04 : usual;
   }
   const clear = floor.filter(({ terms }) => "limb" in terms[0]![0] && terms[0]![0].limb === reach.part.limb);
   const goals = [...reachGoals(placeBones(pose), reach), ...clear];

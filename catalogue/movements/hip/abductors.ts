@@ -10,7 +10,7 @@ export default {
   "lateral-band-walk": {
     start: "standing, hip 30 out 4, knee 35, arm hips",
     moves: ["step r.foot right 30, knee ~35, hip ~30", "step l.foot right 30, knee ~35, hip ~30"],
-    props: "loop ankle",
+    props: "loop thigh",
     show: "outerHip",
     view: "front",
     still: 1,

@@ -5,7 +5,7 @@ export default {
     start: "hook-lying, hip out 6",
     props: "ball knee",
     show: "adductors",
-    view: "25 30",
+    view: "15 48",
     arrows: "knee push in",
   },
 } satisfies Movements;

@@ -7,16 +7,16 @@ export default {
     show: "r.quads",
   },
   "short-arc-quad": {
-    start: "supine, r.hip ~18, r.knee 35, r.heel on floor",
-    moves: "lift r.foot, r.hip 18, r.knee 0, r.ankle 5",
-    props: "towelRoll under r.knee",
+    start: "supine, r.knee 42, r.heel on floor",
+    moves: "lift r.foot, r.hip 20, r.knee 0, r.ankle 5",
+    props: "foamRoller under r.knee",
     show: "r.quads",
-    zoom: "legs",
   },
   "resisted-leg-extension": {
-    start: "sitting",
+    start: "sitting, arm down",
     moves: "lift r.foot, r.knee 0",
-    props: "ankleWeight r.ankle",
+    play: "slow-back",
+    props: "band r.ankle anchor back 55",
     show: "r.quads",
   },
 } satisfies Movements;

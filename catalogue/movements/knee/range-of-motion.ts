@@ -8,9 +8,10 @@ export default {
     arrows: "r.heel",
   },
   "prone-knee-hang": {
-    start: "prone-bed, r.hip 0, r.knee 25",
-    moves: "r.knee 0, slow",
+    start: "prone-bed, lift leg, thigh on bed up 2, knee 25",
+    moves: "knee 0, slow",
     play: "hold",
+    props: "towelRoll under r.thigh back 8 size 3",
     show: "r.knee",
   },
 } satisfies Movements;

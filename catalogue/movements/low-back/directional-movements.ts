@@ -2,8 +2,8 @@ import type { Movements } from "../../figure/movement";
 
 export default {
   "prone-press-up": {
-    start: "prone, shoulder ~-20 out ~20 turn ~0, elbow ~135, hand on floor",
-    moves: "lift chest, lumbar -35, thoracic -15, elbow 15",
+    start: "prone-hands",
+    moves: "lift chest, lumbar -32, thoracic -14, elbow 10",
     show: "lowBack",
     arrows: "chest",
   },

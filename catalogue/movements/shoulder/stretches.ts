@@ -3,10 +3,10 @@ import type { Movements } from "../../figure/movement";
 export default {
   "doorway-chest-stretch": {
     start: "standing, arm goalpost, forearm on door",
-    moves: "step r.foot ahead 30, move chest ahead 12",
+    moves: "step r.foot ahead 30, body 3, move pelvis ahead 10",
     play: "hold",
     show: "chest",
     view: "quarter",
-    arrows: "chest",
+    arrows: "chest push ahead",
   },
 } satisfies Movements;

@@ -4,7 +4,7 @@ export default {
   "wall-push-up": {
     start: "standing, body 12, shoulder 80, elbow 0, hand on wall",
     moves: "elbow 95, hip 0, knee 0",
-    show: "chest, triceps",
+    show: "triceps",
     arrows: "upperBack",
   },
 } satisfies Movements;

@@ -2,11 +2,12 @@ import type { Movements } from "../../figure/movement";
 
 export default {
   "putty-tip-pinch": {
-    start: "sitting-table, r.elbow turn 0, r.hand cup",
+    start: "hand-up, r.hand pinch, r.index 38 mid 45, r.thumb on index down 3",
     moves: "r.hand pinch",
-    props: "putty r.index",
+    props: "putty r.thumb r.index",
     show: "r.thumb",
     zoom: "hand",
-    view: "-70 45",
+    view: "-75 5",
+    arrows: "r.index",
   },
 } satisfies Movements;
