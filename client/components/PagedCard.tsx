@@ -47,4 +47,6 @@ export function PagedCard<Item>({ title, items, renderRow, first, emptyText, tes
   );
 }
 
-const styles = StyleSheet.create({ top: { padding: space.lg } });
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+});

@@ -105,7 +105,7 @@ export const useAppointmentRequests = () => useAppointments({ status: "requested
 export function useTodaysAppointments() {
   const timeZone = usePracticeZone();
   const today = useLocalDate(timeZone);
-  const { data: week, error, isPending, refetch } = useWeekAppointments(today);
+  const { data: week, error, isPending, isUnknown, refetch } = useWeekAppointments(today);
   const data = useMemo(
     () =>
       week?.filter(
@@ -114,7 +114,7 @@ export function useTodaysAppointments() {
       ),
     [week, today, timeZone],
   );
-  return { data, error, isPending, refetch, timeZone };
+  return { data, error, isPending, isUnknown, refetch, timeZone };
 }
 
 export const bookAppointment = (fields: NewAppointment, patientName?: string) =>

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useEffect, useMemo, useRef } from "react";
 
 import { callApi } from "@/lib/api";
 import { ApiError } from "@/lib/apiError";
@@ -7,11 +7,12 @@ import { patchById, removeById, upsertById } from "@/lib/lists";
 import { queueWrite, submitWrite, type WriteTo } from "@/lib/outbox";
 import { defineQuery, invalidateRoutes, useApiQuery } from "@/lib/queries";
 import { forgetAnswersAbout } from "@/lib/queryCache";
-import { currentUser } from "@/lib/session";
+import { currentUser, useSession } from "@/lib/session";
 import type { Change } from "@shared/api/events";
 import type { Patient, PatientFields } from "@shared/api/patients";
 import { emptyRow } from "@shared/patients/emptyRow";
 
+import { useLocalDate } from "./useLocalDate";
 import { dropDrafts } from "./usePlanDrafts";
 
 function draftOf(id: string, { body }: WriteTo<"POST /patients">): Patient {
@@ -61,7 +62,16 @@ export const patientsQuery = defineQuery("GET /patients", {
 });
 
 /** All of the practice's patients, archived ones too, in no particular order. */
-export const usePatients = () => useApiQuery(patientsQuery);
+export function usePatients() {
+  const today = useLocalDate(useSession(({ user }) => user?.practice?.timeZone));
+  const shownOn = useRef(today);
+  // At midnight every figure moves on by a day, though nothing was saved.
+  useEffect(() => {
+    if (shownOn.current !== today) void invalidateRoutes(["GET /patients"]);
+    shownOn.current = today;
+  }, [today]);
+  return useApiQuery(patientsQuery);
+}
 
 const notFound = new ApiError("not_found", 404);
 

@@ -37,7 +37,7 @@ export type StackParams = {
   PlanDetail: { patientId: string; planId: string };
   Templates: undefined;
   TemplateEditor: { templateId: string };
-  Chats: undefined;
+  Chats: { filter?: "unread" } | undefined;
   Chat: { patientId: string };
   Videos: undefined;
   VideoReview: { videoId: string };

@@ -74,11 +74,11 @@ export async function getLogbook(context: Context, patientId: string, since?: st
   await ownPatient(context, patientId);
   let lastSyncAt = await lastSyncOf(context, patientId);
   if (caller.role === "patient" && isSyncStale(lastSyncAt, now)) {
+    // A failure is dropped: a full disk must not keep a patient from reading their logs.
     lastSyncAt = await writeAs(platform, caller, "patient", async (writing) => {
       await noteSync(writing, patientId);
       announce(writing, figureRoutes, { id: patientId, userId: null });
       return writing.now;
-      // A full disk must not keep a patient from reading their logs.
     }).catch(() => lastSyncAt);
   }
   // The cursor lags, because a write that began before this answer may commit after it.

@@ -12,13 +12,13 @@ export interface Drawing {
   width: number;
   height: number;
   paths: { d: string; ink: Ink; strokeWidth?: number; dashed?: boolean }[];
-  labels: { x: number; y: number; text: string; ink: Ink; anchor: "start" | "middle" | "end" }[];
+  labels: { x: number; y: number; text: string; ink: Ink; anchor: "middle" | "end" }[];
 }
 
 export const CHART_HEIGHT = 168;
 export const CHART_FONT_SIZE = 11;
 const [LEFT, TOP, BOTTOM] = [26, 22, CHART_HEIGHT - 22];
-const DATE_LABEL_WIDTH = 62;
+const DATE_LABEL_WIDTH = 68;
 const HATCH_GAP = 6;
 
 const round = (value: number) => Math.round(value * 10) / 10;
@@ -59,11 +59,11 @@ function axisOf({ period, width, format, changeDates }: Frame) {
   const xOf = (date: CalendarDate) => LEFT + ((daysBetween(period.from, date) + 0.5) / 7) * slot;
   const every = Math.ceil(DATE_LABEL_WIDTH / slot);
   const labels: Drawing["labels"] = [];
-  for (let week = 0; week < weekCount; week += every) {
+  for (let week = weekCount - 1; week >= 0; week -= every) {
     const start = addDays(period.from, 7 * week);
     const text = weekCount > 52 ? `${start.slice(5, 7)}/${start.slice(0, 4)}` : format.date(start, "short");
-    const x = round(LEFT + (week + 0.5) * slot);
-    if (x + 24 <= width) labels.push({ x, y: CHART_HEIGHT - 5, text, ink: "label", anchor: "middle" });
+    const x = round(Math.min(LEFT + (week + 0.5) * slot, width - 26));
+    labels.push({ x, y: CHART_HEIGHT - 5, text, ink: "label", anchor: "middle" });
   }
   const marks = changeDates
     .filter((date) => date >= period.from && date <= period.to)

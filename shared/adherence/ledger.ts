@@ -1,5 +1,5 @@
 import type { ItemRevision } from "../api/plans";
-import { earlierOf, laterOf, type CalendarDate } from "../dates";
+import { daysBetween, earlierOf, laterOf, type CalendarDate } from "../dates";
 import { appliesOn, firstDayOf, retiredOn, type Schedule } from "../plans/schedule";
 import type { DayTally } from "./figure";
 import { isDone, type LogFact } from "./logs";
@@ -80,26 +80,43 @@ export function revisionOn({ plan, revisions, doneDates }: ItemRecord, date: Cal
   return undefined;
 }
 
-const countsOn = ({ countsFrom }: ItemRecord, date: CalendarDate) =>
-  countsFrom !== null && date >= countsFrom;
+// A list tallies the same dates for every patient, and a period for every exercise.
+const knownIndexes = new WeakMap<readonly CalendarDate[], Map<CalendarDate, number>>();
 
-/** The load of an item that kept one dose from the first date to the last, as most do. */
-function steadyLoad(record: ItemRecord, first: CalendarDate, last: CalendarDate) {
-  const revision = record.revisions.find((candidate) => appliesOn(record.plan, candidate, first));
-  return revision && countsOn(record, first) && appliesOn(record.plan, revision, last)
-    ? revision.perWeek
-    : null;
+function indexesOf(dates: readonly CalendarDate[]) {
+  const indexes = knownIndexes.get(dates) ?? new Map(dates.map((date, index) => [date, index]));
+  knownIndexes.set(dates, indexes);
+  return indexes;
 }
 
-/** Load and completions on each of the dates, which run oldest first. */
+/** How many of the dates, which run oldest first, lie before this one. */
+function countBefore(dates: readonly CalendarDate[], date: CalendarDate) {
+  const first = dates[0];
+  if (first === undefined || date <= first) return 0;
+  return Math.min(daysBetween(first, date), dates.length);
+}
+
+/** Load and completions on each of the dates, which follow one another without a gap. */
 export function tallyDays(records: Iterable<ItemRecord>, dates: readonly CalendarDate[]): DayTally[] {
-  const days = dates.map((date) => ({ date, load: 0, done: 0 }));
-  const [first = "", last = ""] = [dates[0], dates.at(-1)];
-  for (const record of records) {
-    const steady = steadyLoad(record, first, last);
-    for (const day of days) {
-      day.load += steady ?? (countsOn(record, day.date) ? (revisionOn(record, day.date)?.perWeek ?? 0) : 0);
-      if (record.doneDates.has(day.date)) day.done += 1;
+  const days = dates.map(() => ({ load: 0, done: 0 }));
+  const indexes = indexesOf(dates);
+  const dayOn = (date: CalendarDate) => days[indexes.get(date) ?? dates.length];
+  for (const { plan, revisions, doneDates, countsFrom } of records) {
+    for (const date of doneDates) {
+      const day = dayOn(date);
+      if (day) day.done += 1;
+    }
+    if (countsFrom === null) continue;
+    for (const revision of revisions) {
+      const from = countBefore(dates, laterOf(countsFrom, firstDayOf(plan, revision)));
+      for (let index = from; index < dates.length; index += 1) {
+        const [date, day] = [dates[index], days[index]];
+        if (!date || !day || !appliesOn(plan, revision, date)) break;
+        day.load += revision.perWeek;
+      }
+      const retired = retiredOn(plan, revision);
+      const lastDay = retired && retired >= countsFrom && doneDates.has(retired) ? dayOn(retired) : undefined;
+      if (lastDay) lastDay.load += revision.perWeek;
     }
   }
   return days;

@@ -10,11 +10,14 @@ import { navigationRef, openTab } from "@/navigation/navigationRef";
 
 import { Tile } from "./Tile";
 
+const countOf = ({ data, isUnknown }: { data?: unknown[]; isUnknown: boolean }) =>
+  isUnknown ? undefined : data?.length;
+
 export function Tiles({ today, lowCount }: { today: string; lowCount: number }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const appointmentCount = useTodaysAppointments().data?.length;
-  const videoCount = useWaitingVideos().data?.length;
+  const appointmentCount = countOf(useTodaysAppointments());
+  const videoCount = countOf(useWaitingVideos());
   const chatCount = useChats().data?.filter((chat) => chat.unread > 0).length;
 
   return (
@@ -48,7 +51,7 @@ export function Tiles({ today, lowCount }: { today: string; lowCount: number }) 
           tone="teal"
           label={t("dashboard.tiles.chats")}
           count={chatCount}
-          onPress={() => navigationRef.navigate("Chats")}
+          onPress={() => navigationRef.navigate("Chats", { filter: "unread" })}
         />
       </Stack>
     </Stack>

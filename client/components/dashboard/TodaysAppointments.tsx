@@ -13,13 +13,13 @@ import { openPatient } from "./PatientLists";
 export function TodaysAppointments({ patientsById }: { patientsById: Map<string, Patient> }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { data, timeZone } = useTodaysAppointments();
+  const { data, isUnknown, timeZone } = useTodaysAppointments();
   if (!data) return null;
   return (
     <PagedCard
       testID="todays-appointments"
       title={t("dashboard.appointments.title")}
-      emptyText={t("dashboard.appointments.none")}
+      emptyText={isUnknown ? undefined : t("dashboard.appointments.none")}
       items={data}
       first={12}
       renderRow={({ id, patientId, patientName, start, type, location, status }) => {

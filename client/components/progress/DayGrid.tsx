@@ -136,6 +136,6 @@ export function DayGrid({ record }: { record: PatientRecord }) {
 }
 
 const styles = StyleSheet.create({
-  top: { padding: space.lg, paddingRight: space.sm, paddingBottom: space.md },
+  top: { paddingLeft: space.lg, paddingTop: space.sm, paddingRight: space.sm, paddingBottom: space.md },
   bottom: { padding: space.lg, paddingTop: space.md },
 });

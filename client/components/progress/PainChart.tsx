@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Text, joinFacts } from "@/components/Text";
+import { Text } from "@/components/Text";
 import { useFormat } from "@/hooks/useFormat";
 import { drawPain } from "@shared/adherence/chartShapes";
 
@@ -45,7 +45,7 @@ export function PainChart({ period, changeDates = noChangeDates, title }: ChartP
     >
       <Chart label={t("progress.chart.painScale")} draw={draw} />
       <Text variant="detail" color="secondary">
-        {joinFacts([t("progress.chart.painScale"), course])}
+        {`${t("progress.chart.painScale")}\n${course}`}
       </Text>
     </ChartCard>
   );

@@ -50,7 +50,7 @@ export default {
     weekOf: "Woche vom {{date}}",
     gap: "Kein Plan",
     numbersOf: "Zahlen zeigen: {{title}}",
-    painSummary: "Von {{first}} am {{firstDate}} auf {{last}} am {{lastDate}}",
+    painSummary: "Zuerst: {{first}} ({{firstDate}}) · Zuletzt: {{last}} ({{lastDate}})",
   },
   grid: {
     title: "Tag für Tag",

@@ -44,7 +44,7 @@ export default {
     weekOf: "Week of {{date}}",
     gap: "No plan",
     numbersOf: "Show numbers: {{title}}",
-    painSummary: "From {{first}} on {{firstDate}} to {{last}} on {{lastDate}}",
+    painSummary: "First: {{first}} ({{firstDate}}) · Last: {{last}} ({{lastDate}})",
   },
   grid: {
     title: "Day by day",

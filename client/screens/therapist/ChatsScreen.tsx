@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/Badge";
+import { Chip, ChipRow } from "@/components/Chip";
 import { EmptyState } from "@/components/EmptyState";
 import { List } from "@/components/List";
 import { ListCard } from "@/components/ListCard";
@@ -33,20 +34,39 @@ function ChatCard({ chat, onPress }: { chat: Chat; onPress: () => void }) {
   );
 }
 
-export default function ChatsScreen({ navigation }: ScreenProps<"Chats">) {
+export default function ChatsScreen({ navigation, route }: ScreenProps<"Chats">) {
   const { t } = useTranslation();
   const query = useChats();
   const unread = useUnreadMessageCount();
+  const unreadChats = query.data?.filter((chat) => chat.unread > 0) ?? [];
+  const isFiltered = route.params?.filter === "unread" && unreadChats.length > 0;
   return (
     <Screen
       title={t("common.nav.Chats")}
       facts={[unread > 0 && t("chat.unread", { count: unread })]}
       scroll={false}
+      toolbar={
+        unreadChats.length > 0 && (
+          <ChipRow>
+            <Chip
+              label={t("common.all")}
+              selected={!isFiltered}
+              onPress={() => navigation.setParams({ filter: undefined })}
+            />
+            <Chip
+              label={t("dashboard.tiles.chats")}
+              count={unreadChats.length}
+              selected={isFiltered}
+              onPress={() => navigation.setParams({ filter: "unread" })}
+            />
+          </ChipRow>
+        )
+      }
     >
       <QueryState query={query}>
         {(chats) => (
           <List
-            data={chats}
+            data={isFiltered ? unreadChats : chats}
             keyExtractor={({ patientId }) => patientId}
             onRefresh={query.refetch}
             renderItem={({ item }) => (
