@@ -73,7 +73,7 @@ export function ExerciseBrowser(props: ExerciseBrowserProps) {
     columns,
     onEnter(index, withShift) {
       if (!view.library.data || (index === undefined && !text.trim())) return;
-      const exercise = index === undefined ? view.shownFor(text)[0] : shown[index];
+      const exercise = view.shownFor(text)[index ?? 0];
       if (!exercise) return create(text.trim());
       if (!onPick || withShift) return preview(exercise);
       onPick(exercise);

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 
 import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
@@ -46,9 +46,9 @@ export const ExerciseCard = memo(function ExerciseCard(props: ExerciseCardProps)
         onPress={() => onPress(exercise)}
         style={[styles.card, asRow && styles.row, isSelected && styles.selected, isActive && styles.active]}
       >
-        <ExerciseThumb exercise={exercise} size={64} style={!asRow && styles.picture} />
+        <ExerciseThumb exercise={exercise} style={asRow ? styles.thumb : styles.picture} />
         <View style={[styles.words, asRow && styles.beside, asRow && onPreview && styles.besidePreview]}>
-          <Text variant="label" numberOfLines={2} style={styles.title}>
+          <Text variant="label" numberOfLines={2} style={[styles.title, !asRow && styles.twoLines]}>
             {title}
           </Text>
           <View style={styles.facts}>
@@ -90,14 +90,17 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
-  row: { flexDirection: "row", alignItems: "center", paddingVertical: 0, minHeight: 58 },
+  row: { flexDirection: "row", alignItems: "center", paddingVertical: 0, minHeight: 54 },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentWash },
   active: { borderColor: colors.accent, boxShadow: `0 0 0 2px ${colors.accent}` },
-  picture: { width: "100%", height: undefined, aspectRatio: 5 / 3, borderRadius: radius.card - space.xs },
+  thumb: { width: 60, borderRadius: radius.card - space.xs },
+  picture: { width: "100%", aspectRatio: 8 / 5, borderRadius: radius.card - space.xs },
   words: { flexGrow: 1, justifyContent: "space-between", gap: space.xs, padding: space.xs },
   beside: { flex: 1, gap: 2, paddingLeft: space.sm },
   besidePreview: { paddingRight: size.target },
   title: { lineHeight: typography.detail.lineHeight },
+  // The list lets tiles of unequal height overlap when it reuses them.
+  twoLines: { height: 2 * typography.detail.lineHeight * PixelRatio.getFontScale() },
   facts: { flexDirection: "row", alignItems: "center", gap: 6 },
   region: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: 6, overflow: "hidden" },
   equipment: { flex: 1 },
@@ -110,5 +113,5 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.accent,
   },
   preview: { position: "absolute", top: space.xs, right: space.xs },
-  previewInRow: { top: "50%", marginTop: space.xs - size.target / 2 - 4 },
+  previewInRow: { top: "50%", marginTop: -size.target / 2 },
 }));

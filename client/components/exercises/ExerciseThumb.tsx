@@ -28,7 +28,7 @@ export function ExerciseThumb({ exercise, size = 56, side, style }: ExerciseThum
   const styles = useStyles();
   const still = exercise && stillOf(exercise);
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size / pictureRatio }, style]}>
+    <View aria-hidden style={[styles.frame, { width: size }, style]}>
       {still ? (
         <MediaImage
           path={still}
@@ -44,11 +44,12 @@ export function ExerciseThumb({ exercise, size = 56, side, style }: ExerciseThum
 
 const useStyles = makeStyles(({ colors }) => ({
   frame: {
+    aspectRatio: pictureRatio,
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",
     borderRadius: radius.control,
     backgroundColor: colors.inset,
   },
-  picture: { width: "100%", height: "100%" },
+  picture: { position: "absolute", width: "100%", height: "100%" },
 }));

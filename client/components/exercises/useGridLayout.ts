@@ -16,7 +16,7 @@ export function useGridLayout() {
   const asRows =
     width < leastWidthForTiles || window.fontScale > 1.3 || (height < leastHeightForTiles && !isBroad);
   const room = width - 2 * space.md;
-  const columns = Math.max(1, Math.floor(room / (asRows ? 320 * window.fontScale : isBroad ? 200 : 160)));
+  const columns = asRows ? 1 : Math.floor(room / (isBroad ? 200 : 160));
   const onLayout = ({ nativeEvent }: LayoutChangeEvent) => {
     // A screen that is covered by another measures nothing.
     if (nativeEvent.layout.width > 0) setWidth(nativeEvent.layout.width);

@@ -9,7 +9,7 @@ export default {
   own: "Eigene",
   unreviewed:
     "Der Katalog wurde von einem KI-Modell geschrieben und nicht fachlich geprüft. Sie entscheiden, was für wen geeignet ist.",
-  unreviewedShort: "Katalog von einem KI-Modell, nicht fachlich geprüft",
+  unreviewedShort: "Katalog von einem KI-Modell geschrieben, nicht fachlich geprüft",
   search: "Übungen suchen",
   count_one: "{{count}} Übung",
   count_other: "{{count}} Übungen",
