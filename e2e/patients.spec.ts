@@ -44,7 +44,7 @@ test("Check 2: an added patient is listed as invited with a 6-character code val
 
   await button(page, "Add patient").click();
   await page.getByLabel("Name").fill("Mueller, Joerg");
-  await expect(page.getByText("You already have Jörg Müller")).toBeVisible();
+  await expect(page.getByText("Already in your list: Jörg Müller")).toBeVisible();
   await button(page, "Open that record").click();
   await expect(page.getByText("Frozen shoulder")).toBeVisible();
 });

@@ -41,6 +41,14 @@
       [data-scheme="dark"] :focus-visible {
         outline-color: #f5b556;
       }
+      /*
+       * A covered screen keeps its size. With none, its list would measure empty rows, draw every one of them
+       * and lose its scroll position.
+       */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A text field shows its focus on the box around it. */
       input:focus-visible,
       textarea:focus-visible {

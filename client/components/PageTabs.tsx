@@ -1,6 +1,7 @@
 import { ScrollView } from "react-native";
 
-import { size, space } from "@/constants/theme";
+import { size, space, typography } from "@/constants/theme";
+import { useIsWide } from "@/hooks/useIsWide";
 import { makeStyles } from "@/hooks/useTheme";
 
 import { Badge } from "./Badge";
@@ -17,6 +18,7 @@ interface PageTabsProps<Value> {
 /** Underlined tabs within a page. They belong last in a screen's `toolbar`, on the header's hairline. */
 export function PageTabs<Value extends string>(props: PageTabsProps<Value>) {
   const styles = useStyles();
+  const isWide = useIsWide();
   return (
     <ScrollView
       horizontal
@@ -34,9 +36,13 @@ export function PageTabs<Value extends string>(props: PageTabsProps<Value>) {
             role="tab"
             aria-selected={isOpen}
             onPress={() => props.onChange(value)}
-            style={[styles.tab, isOpen && styles.open]}
+            style={[styles.tab, !isWide && styles.narrow, isOpen && styles.open]}
           >
-            <Text variant="label" color={isOpen ? "accentText" : "secondary"}>
+            <Text
+              variant="label"
+              color={isOpen ? "accentText" : "secondary"}
+              style={!isWide && styles.narrowLabel}
+            >
               {label}
             </Text>
             <Badge count={badge} />
@@ -49,7 +55,7 @@ export function PageTabs<Value extends string>(props: PageTabsProps<Value>) {
 
 const useStyles = makeStyles(({ colors }) => ({
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg, marginBottom: -space.md },
-  tabs: { paddingHorizontal: space.xs },
+  tabs: { flexGrow: 1, paddingHorizontal: space.xs },
   tab: {
     minHeight: size.target,
     flexDirection: "row",
@@ -59,5 +65,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomWidth: 3,
     borderBottomColor: "transparent",
   },
+  // Five tabs fit across a phone.
+  narrow: { flexGrow: 1, justifyContent: "center", gap: 2, paddingHorizontal: space.xs },
+  narrowLabel: { fontSize: typography.detail.fontSize },
   open: { borderBottomColor: colors.accent },
 }));

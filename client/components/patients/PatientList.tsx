@@ -67,6 +67,7 @@ export function PatientList({ filter, onFilterChange, selectedId, onOpen, onDele
         hasPatients
           ? [
               t("patients.count", { count: shown.length }),
+              filter !== "all" && t(`patients.filter.${filter}`),
               t(`patients.sortedBy.${searched.trim() ? "match" : sort}`),
             ]
           : undefined

@@ -62,11 +62,13 @@ export function PatientSummary({ patient, calendar }: { patient: Patient; calend
             </Stack>
           )}
           <Text variant="detail" color="secondary">
-            {joinFacts([
-              ...activityFactsOf(patient, calendar),
-              next && t("patients.nextAppointment", { when: next }),
-            ])}
+            {joinFacts(activityFactsOf(patient, calendar))}
           </Text>
+          {next && (
+            <Text variant="detail" color="secondary">
+              {t("patients.nextAppointment", { when: next })}
+            </Text>
+          )}
         </Stack>
         <IconButton
           icon={isOpen ? "chevron-up" : "chevron-down"}

@@ -43,7 +43,7 @@ export default {
   row: {
     strip_one: "Exercised on {{count}} of the last 7 days",
     strip_other: "Exercised on {{count}} of the last 7 days",
-    lastActivity: "Last {{when}}",
+    lastActivity: "Exercised {{when}}",
     code: "Code {{code}}, valid until {{date}}",
     unread_one: "{{count}} unread message",
     unread_other: "{{count}} unread messages",
@@ -108,7 +108,7 @@ export default {
   },
   duplicate: {
     title: "Is this the same person?",
-    message: "You already have {{patient}}.",
+    message: "Already in your list: {{patient}}",
     open: "Open that record",
     save: "Save anyway",
   },
@@ -119,7 +119,7 @@ export default {
     validUntil: "Valid until {{date}}",
     qr: "QR code of the invite link",
     share: "Share invite",
-    print: "Print or send as PDF",
+    print: "Print or PDF",
     copied: "Invite copied. Paste it into a message.",
     message:
       "{{practice}} invites you to its exercise app. Open {{link}} and create an account. Your code is {{code}}, valid until {{date}}.",

@@ -77,7 +77,7 @@ function medianAge(cells: string[], today: CalendarDate) {
     const date = readings?.dayFirst ?? readings?.monthFirst;
     return date && !/^\d{6}$/.test(cell) ? [ageOn(date, today)] : [];
   });
-  return ages.length > cells.length / 2 ? (ages.sort((a, b) => a - b)[ages.length >> 1] ?? -1) : -1;
+  return ages.length >= cells.length / 2 ? (ages.sort((a, b) => a - b)[ages.length >> 1] ?? -1) : -1;
 }
 
 function guessFromContent(columns: Column[], today: CalendarDate) {
