@@ -39,7 +39,9 @@ export function useMediaUri(path: string | null | undefined) {
   const signed = path.includes("?")
     ? path
     : (upload?.result as { mediaPath?: string } | undefined)?.mediaPath;
-  return keptMedia.uri(path) ?? mediaUrl(signed ?? path);
+  // A private file does not load until a refetch has brought its signature.
+  const loadable = signed ?? (uploadIdOf(path) ? null : path);
+  return keptMedia.uri(path) ?? (loadable && mediaUrl(loadable));
 }
 
 const renewalPauseMs = 60_000;

@@ -104,10 +104,10 @@ async function launch(device) {
   mockDevice(device, run);
   const app = {};
   const modules = ["start", "api", "session", "connectivity", "outbox/index", "outbox/store", "queries"];
-  for (const name of [...modules, "uploads", "userStore", "socket", "push"]) {
+  for (const name of [...modules, "uploads", "userStore", "socket", "chat"]) {
     Object.assign(app, await import(/* @vite-ignore */ `@/lib/${name}`));
   }
-  Object.assign(app, await import("@/hooks/useAccount"));
+  Object.assign(app, await import("@/hooks/useAccount"), await import("@/hooks/useChat"));
   await app.startDataLayer();
   const kill = () => {
     run.isKilled = true;
