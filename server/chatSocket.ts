@@ -22,7 +22,10 @@ export function serveChat(channel: ChatChannel, platform: Platform, identity: Id
   function refuse(input: unknown, error: unknown) {
     const { body, status } = refusalFor(error, platform.log, "message:send");
     const clientId = (input as { clientId?: unknown } | null)?.clientId;
-    channel.emit("message:ack", { clientId: typeof clientId === "string" ? clientId : "", error: { ...body, status } });
+    channel.emit("message:ack", {
+      clientId: typeof clientId === "string" ? clientId : "",
+      error: { ...body, status },
+    });
   }
 
   async function answer(input: unknown) {

@@ -1,4 +1,5 @@
 import { Server } from "socket.io";
+import { serveChat } from "./chatSocket";
 import type { Platform } from "./context";
 import type { Live } from "./gateways/live";
 import { refusalFor } from "./middleware/errorHandler";
@@ -37,5 +38,6 @@ export function acceptSockets(io: Server, platform: Platform) {
   });
   io.on("connection", (socket) => {
     void socket.join([userRoom(socket.data.userId), sessionRoom(socket.data.sessionId)]);
+    serveChat(socket, platform, socket.data);
   });
 }

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 
 import { callApi } from "@/lib/api";
-import { mergeMessages, messageRoute, messagesQuery, threadInput, unsentPosition } from "@/lib/chat";
+import { messageRoute, messagesQuery, threadInput, unsentPosition } from "@/lib/chat";
 import { newId } from "@/lib/ids";
 import { queueWrite } from "@/lib/outbox";
 import type { PickedMedia } from "@/lib/pickedMedia";
@@ -39,7 +39,8 @@ function withLatest(history: History, latest: Message[]): History {
   const sent = latest.filter(isSent);
   const joins = (sent[0]?.position ?? 0) <= (history.messages.at(-1)?.position ?? -1) + 1;
   if (joins && sent.length >= limits.messagePage) {
-    return { ...history, messages: mergeMessages(history.messages, sent) };
+    const older = history.messages.filter(({ position }) => position < (sent[0]?.position ?? 0));
+    return { ...history, messages: [...older, ...sent] };
   }
   // Either this is the whole thread, or more than a page was missed and scrolling fetches it.
   return { messages: sent, reachesStart: sent.length < limits.messagePage };

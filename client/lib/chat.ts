@@ -17,7 +17,7 @@ export const unsentPosition = Number.MAX_SAFE_INTEGER;
 export const messageKey = ({ senderId, clientId }: Message) => `${senderId}/${clientId}`;
 
 /** Adds or replaces messages. The sort is stable, so unsent ones stay in the order of typing. */
-export function mergeMessages(known: Message[], news: Message[]) {
+function mergeMessages(known: Message[], news: Message[]) {
   const byKey = new Map([...known, ...news].map((message) => [messageKey(message), message]));
   return [...byKey.values()].sort((a, b) => a.position - b.position);
 }

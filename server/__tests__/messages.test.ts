@@ -54,7 +54,11 @@ describe.each(databases)("chat on %s", (database) => {
     await therapist.call("POST /messages/read", { body: { ...thread, upTo: 2 } });
     expect(await unread()).toEqual([1, 1, 0]);
     expect(socket.heard.at(-1)).toMatchObject(["message:read", { readerRole: "therapist", upTo: 2 }]);
-    expect((await patient.call("GET /messages")).map(({ readAt }) => readAt !== null)).toEqual([true, true, false]);
+    expect((await patient.call("GET /messages")).map(({ readAt }) => readAt !== null)).toEqual([
+      true,
+      true,
+      false,
+    ]);
     expect((await therapist.call("GET /chats"))[0].lastMessage.text).toBe("three");
   });
 
@@ -72,7 +76,9 @@ describe.each(databases)("chat on %s", (database) => {
     for (const { person, socket } of outsiders) {
       expect((await socket.send({ ...thread, clientId: "b", text: "Hi" })).error.code).toBe("not_found");
       expect(await person.refusal("GET /messages", { query: thread })).toBe("404 not_found");
-      expect(await person.refusal("POST /messages/read", { body: { ...thread, upTo: 1 } })).toBe("404 not_found");
+      expect(await person.refusal("POST /messages/read", { body: { ...thread, upTo: 1 } })).toBe(
+        "404 not_found",
+      );
       expect([socket.heard, await person.call("GET /chats")]).toEqual([[], []]);
     }
     const elsewhere = { body: { patientId: neighbour.id, clientId: "c", mediaPath } };
@@ -84,7 +90,10 @@ describe.each(databases)("chat on %s", (database) => {
     const socket = chatStandIn(server, patient);
     await socket.send({ clientId: "a", text: "Before" });
     await server.db.updateTable("patients").set({ status: "archived" }).execute();
-    expect((await socket.send({ clientId: "b", text: "After" })).error).toMatchObject({ code: "archived", status: 403 });
+    expect((await socket.send({ clientId: "b", text: "After" })).error).toMatchObject({
+      code: "archived",
+      status: 403,
+    });
     await therapist.call("POST /messages/read", { body: { ...thread, upTo: 1 } });
     expect(socket.heard.map(([event]) => event)).toEqual(["message:new"]);
   });

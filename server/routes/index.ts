@@ -4,12 +4,14 @@ import { completionHandlers } from "./completions";
 import { exerciseHandlers } from "./exercises";
 import type { Handlers } from "./handler";
 import { mediaHandlers } from "./media";
+import { messageHandlers } from "./messages";
 import { notificationHandlers } from "./notifications";
 import { patientHandlers } from "./patients";
 import { planHandlers } from "./plans";
 import { practiceHandlers } from "./practice";
 import { systemHandlers } from "./system";
 import { templateHandlers } from "./templates";
+import { videoHandlers } from "./videos";
 
 export const handlers: Partial<Handlers<Contract>> = {
   ...systemHandlers,
@@ -20,6 +22,8 @@ export const handlers: Partial<Handlers<Contract>> = {
   ...planHandlers,
   ...completionHandlers,
   ...mediaHandlers,
+  ...messageHandlers,
+  ...videoHandlers,
   ...notificationHandlers,
   ...templateHandlers,
 };

@@ -85,7 +85,10 @@ export async function listChats(context: Context): Promise<Chat[]> {
     patientId,
     patientName,
     unread: unread.get(patientId) ?? 0,
-    lastMessage: { ...last, text: text && [...text.slice(0, 2 * PREVIEW_LENGTH)].slice(0, PREVIEW_LENGTH).join("") },
+    lastMessage: {
+      ...last,
+      text: text && [...text.slice(0, 2 * PREVIEW_LENGTH)].slice(0, PREVIEW_LENGTH).join(""),
+    },
   }));
 }
 
@@ -119,7 +122,9 @@ export async function sendMessage(context: Context, input: ParsedBody<"POST /mes
   if (repeated) return messageFor(context, repeated);
   if (patient.status === "archived") throw new Refusal("patient_archived");
 
-  const media = input.mediaPath ? await attachMedia(context, input.mediaPath, { patientId: patient.id }) : null;
+  const media = input.mediaPath
+    ? await attachMedia(context, input.mediaPath, { patientId: patient.id })
+    : null;
   const last = await db
     .selectFrom("messages")
     .select("position")
@@ -146,7 +151,10 @@ export async function sendMessage(context: Context, input: ParsedBody<"POST /mes
   return messageFor(context, row);
 }
 
-export async function markMessagesRead(context: Context, { patientId, upTo }: ParsedBody<"POST /messages/read">) {
+export async function markMessagesRead(
+  context: Context,
+  { patientId, upTo }: ParsedBody<"POST /messages/read">,
+) {
   const { db, caller, now } = context;
   const patient = await threadOf(context, patientId);
   const { numUpdatedRows } = await db

@@ -40,6 +40,8 @@ export const recordParts: Partial<Record<keyof Tables, RecordPart>> = {
   completions: { kind: "completions", orderBy: "completedAt", flags: ["byTherapist"] },
   patient_syncs: { kind: "deviceSyncs", orderBy: "syncedAt" },
   media: { kind: "media", orderBy: "updatedAt", without: ["received"] },
+  messages: { kind: "messages", orderBy: "position", without: ["clientId"] },
+  video_submissions: { kind: "videos", orderBy: "createdAt", json: ["dose"] },
   notifications: { kind: "notifications", orderBy: "createdAt" },
 };
 

@@ -60,6 +60,7 @@ async function removeAccountTraces(context: Context<Therapist>, patient: Patient
     .where("patientId", "=", id)
     .where("createdAt", ">=", linkedAt)
     .execute();
+  await db.deleteFrom("messages").where("patientId", "=", id).where("senderId", "=", userId).execute();
   const uploads = await db
     .selectFrom("media")
     .select("id")
@@ -73,6 +74,9 @@ async function removeAccountTraces(context: Context<Therapist>, patient: Patient
 
   // Naming no patient makes devices fetch these whole, which is how they learn of removed rows.
   announce(context, [
+    "GET /chats",
+    "GET /messages",
+    "GET /videos",
     "GET /notifications",
     "GET /patients/:id/logbook",
     "GET /patients/:id/progress",

@@ -10,6 +10,8 @@ import { adherenceOf } from "./adherence";
 import { announce } from "./announce";
 import { erasePatient, erasureTime, refuseErased } from "./erasure";
 import { newInvite } from "./invites";
+import { unreadCounts } from "./messages";
+import { waitingVideoCounts } from "./videos";
 
 /** All of the practice's patients, or just one. */
 export async function listPatients(context: Context<Therapist>, patientId?: string): Promise<Patient[]> {
@@ -39,11 +41,13 @@ export async function listPatients(context: Context<Therapist>, patientId?: stri
     .$if(patientId !== undefined, (query) => query.where("patients.id", "=", patientId ?? ""))
     .execute();
   const summaries = await adherenceOf(context, rows);
+  const unread = await unreadCounts(context, patientId);
+  const waiting = await waitingVideoCounts(context, patientId);
   // Assigned, as spreading thousands of broad rows is several times slower.
   return rows.map((row, index) =>
     Object.assign(row, summaries[index] ?? emptySummary, {
-      unreadMessages: 0,
-      waitingVideos: 0,
+      unreadMessages: unread.get(row.id) ?? 0,
+      waitingVideos: waiting.get(row.id) ?? 0,
       nextAppointmentAt: null,
       hasAppointmentToday: false,
       erasureAt: erasureTime(row.erasureAt),

@@ -6,6 +6,7 @@ import { invalidFields, Refusal } from "../errors";
 import { existingRecord, ownRecord, writeAs, type Context } from "./access";
 import { chunkFolder, mediaPathFor } from "./media";
 import { putChunk, storeCheckedFile } from "./uploadFiles";
+import { beginSubmission, finishSubmission } from "./videos";
 
 type UploadInput = ParsedBody<"POST /media/uploads">;
 
@@ -53,6 +54,7 @@ export async function beginUpload(context: Context, input: UploadInput) {
         updatedAt: now,
       })
       .execute();
+    if (input.planItemId) await beginSubmission(context, id, input.planItemId);
   }
   return { id, uploadUrl: `/media/uploads/${id}`, ...offsetOf(await ownUpload(context, id)) };
 }
@@ -97,12 +99,13 @@ async function settle({ platform, caller }: Context, media: MediaRow) {
     },
   );
   await writeAs(platform, caller, "member", async (transaction) => {
-    await transaction.db
+    const { numUpdatedRows } = await transaction.db
       .updateTable("media")
       .set({ ...outcome, updatedAt: transaction.now })
       .where("id", "=", media.id)
       .where("status", "=", "uploading")
-      .execute();
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows && outcome.status === "ready") await finishSubmission(transaction, media.id);
     transaction.afterCommit(() => platform.store.removeFolder(chunkFolder(media.id)));
   });
 }

@@ -73,20 +73,32 @@ export async function beginSubmission(context: Context, mediaId: string, planIte
   const plan = await ownRecord(context, "plans", planId);
   if (caller.role !== "patient") throw new Refusal("forbidden");
   if (!plan.activatedOn) throw new Refusal("not_found");
-  if ((await ownRecord(context, "media", mediaId)).mediaType !== "video") throw new Refusal("unsupported_media");
+  if ((await ownRecord(context, "media", mediaId)).mediaType !== "video")
+    throw new Refusal("unsupported_media");
   const revisions: ItemRevision[] = JSON.parse(plan.revisions);
   const latest = revisions.findLast(({ itemId }) => itemId === planItemId);
   const dose = latest ? JSON.stringify(doseOf(latest)) : null;
   await db
     .insertInto("video_submissions")
-    .values({ id: mediaId, practiceId: caller.practiceId, patientId, planItemId, exerciseId, dose, createdAt: now })
+    .values({
+      id: mediaId,
+      practiceId: caller.practiceId,
+      patientId,
+      planItemId,
+      exerciseId,
+      dose,
+      createdAt: now,
+    })
     .execute();
 }
 
 /** Call it once, when a file has passed its check. It does nothing for a file that is not a submission. */
 export async function finishSubmission(context: Context, mediaId: string) {
   const { db, caller, now } = context;
-  const video = await ownVideos(context).select("videos.patientId").where("videos.id", "=", mediaId).executeTakeFirst();
+  const video = await ownVideos(context)
+    .select("videos.patientId")
+    .where("videos.id", "=", mediaId)
+    .executeTakeFirst();
   if (!video) return;
   await db.updateTable("media").set({ attachedAt: now }).where("id", "=", mediaId).execute();
   const about = { patientId: video.patientId, subjectId: mediaId };
@@ -111,7 +123,10 @@ export async function reviewVideo(
     .execute();
   const patient = await ownPatient(context, video.patientId);
   if (patient.userId && patient.status === "active") {
-    await pushGateway(context).notify(patient.userId, "video_feedback", { patientId: patient.id, subjectId: id });
+    await pushGateway(context).notify(patient.userId, "video_feedback", {
+      patientId: patient.id,
+      subjectId: id,
+    });
   }
   announceVideo(context, patient);
   return getVideo(context, id);

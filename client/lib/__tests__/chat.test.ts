@@ -49,7 +49,8 @@ test("a message fails after three refusals, never for being offline, and can be 
 
 test("an open thread gets new messages and receipts live, and what it missed on reconnect", async () => {
   const { app, line, therapist, patient } = await setUp("patient");
-  const write = (text) => therapist.call("POST /messages", { body: { patientId: patient.id, clientId: text, text } });
+  const write = (text) =>
+    therapist.call("POST /messages", { body: { patientId: patient.id, clientId: text, text } });
   const input = app.threadInput(patient.id);
   await app.messagesQuery.fetch(input);
   await write("live");
@@ -58,7 +59,9 @@ test("an open thread gets new messages and receipts live, and what it missed on 
   await app.sendMessage(patient.id, { text: "reply" });
   await eventually(() => expect(app.unsent()).toEqual([]));
   await therapist.call("POST /messages/read", { body: { patientId: patient.id, upTo: 2 } });
-  await eventually(() => expect(app.messagesQuery.peek(input).map(({ readAt }) => !!readAt)).toEqual([false, true]));
+  await eventually(() =>
+    expect(app.messagesQuery.peek(input).map(({ readAt }) => !!readAt)).toEqual([false, true]),
+  );
 
   line.down();
   await write("missed");

@@ -125,7 +125,9 @@ test("damaged entries and those of a newer format are reported and left untouche
   await addPatient(app, "Whole");
   const newer = JSON.stringify({ ...app.unsent()[0], id: "b", format: 2 });
   app.kill();
-  device.storage.set(`outbox/${therapist.user.id}/a`, '{"format":1,"ro').set(`outbox/${therapist.user.id}/b`, newer);
+  device.storage
+    .set(`outbox/${therapist.user.id}/a`, '{"format":1,"ro')
+    .set(`outbox/${therapist.user.id}/b`, newer);
 
   line.up();
   const restarted = await device.launch();

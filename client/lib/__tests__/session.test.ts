@@ -59,29 +59,39 @@ test("signing out offline clears the device at once, and ends the sign-in when t
 
   line.up();
   await eventually(() => expect(device.refreshToken).toBeUndefined());
-  expect(await server.guest.refusal("POST /auth/refresh", { body: { refreshToken } })).toBe("401 unauthorized");
+  expect(await server.guest.refusal("POST /auth/refresh", { body: { refreshToken } })).toBe(
+    "401 unauthorized",
+  );
 });
 
 test("the practice's data leaves the device of a patient who was removed while offline", async () => {
   const { app, line, device, therapist, patient } = await setUp("patient");
-  await therapist.call("POST /messages", { body: { patientId: patient.id, clientId: "1", text: "Your knee" } });
+  await therapist.call("POST /messages", {
+    body: { patientId: patient.id, clientId: "1", text: "Your knee" },
+  });
   await app.defineQuery("GET /messages").fetch();
   await eventually(() => expect(cached(device)).toContain("Your knee"));
   line.down();
   await therapist.call("DELETE /patients/:id", { params: { id: patient.id } });
   line.up();
   await eventually(() => expect(app.currentUser().state).toBe("not_linked"));
-  await eventually(() => expect(cached(device) + [...device.storage.values()]).not.toMatch(/Your knee|Sample Practice/));
+  await eventually(() =>
+    expect(cached(device) + [...device.storage.values()]).not.toMatch(/Your knee|Sample Practice/),
+  );
 });
 
 test("notifications are raised live and on catching up, and the badge counts muted and denied ones too", async () => {
   const { app, line, device, server, therapist, patient } = await setUp("patient");
   async function write() {
     server.clock.advance(1000);
-    await therapist.call("POST /messages", { body: { patientId: patient.id, clientId: randomUUID(), text: "Knee" } });
+    await therapist.call("POST /messages", {
+      body: { patientId: patient.id, clientId: randomUUID(), text: "Knee" },
+    });
   }
   const shows = (badge, raised) =>
-    eventually(() => expect([device.badge, device.raised]).toEqual([badge, Array(raised).fill("notifications.message")]));
+    eventually(() =>
+      expect([device.badge, device.raised]).toEqual([badge, Array(raised).fill("notifications.message")]),
+    );
 
   await write();
   await shows(1, 1);

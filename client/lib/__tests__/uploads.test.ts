@@ -47,7 +47,9 @@ test("a logo cut off at random points, with the app restarted too, arrives whole
 
 test("a file that is not what it claims fails with the reason, and discarding its write removes it", async () => {
   const { app, device } = await setUp();
-  const logoPath = await app.queueUpload(device.pick(Buffer.from("not a picture"), { contentType: "image/png" }));
+  const logoPath = await app.queueUpload(
+    device.pick(Buffer.from("not a picture"), { contentType: "image/png" }),
+  );
   const id = await app.queueWrite("PUT /practice", { body: { ...samplePractice, logoPath } });
   await eventually(() => expect(app.unsent()[0].error.code).toBe("unsupported_media"));
 

@@ -15,7 +15,8 @@ export function chatStandIn({ platform }, person) {
 
   const next = async (event) => (await once(socket, event))[0];
   const heard = [];
-  for (const event of ["message:new", "message:read"]) socket.on(event, (payload) => heard.push([event, payload]));
+  for (const event of ["message:new", "message:read"])
+    socket.on(event, (payload) => heard.push([event, payload]));
   return Object.assign(socket, {
     next,
     heard,

@@ -4,6 +4,7 @@ import * as practices from "./0002-practices";
 import * as media from "./0003-media";
 import * as plans from "./0004-plans";
 import * as exercises from "./0005-exercises";
+import * as conversations from "./0006-conversations";
 import * as templates from "./0008-templates";
 
 /** Never edit one that has been released: add the next. */
@@ -13,5 +14,6 @@ export const migrations: Record<string, Migration> = {
   "0003-media": media,
   "0004-plans": plans,
   "0005-exercises": exercises,
+  "0006-conversations": conversations,
   "0008-templates": templates,
 };
