@@ -140,7 +140,7 @@ test("rows are dragged, swapped, duplicated and removed, and the history tells i
   await expect(rowsOf(page)).toHaveCount(2);
   await button(page, "Undo").click();
   await choose(page, rowOf(page, "Clamshell"), "Duplicate");
-  await expectOrder(page, ["Short-arc quad", "Clamshell", "Clamshell", "Heel slide"]);
+  await expectOrder(page, ["Short arc quad", "Clamshell", "Clamshell", "Heel slide"]);
 
   await button(rowOf(page, "Heel slide"), /^Heel slide/).click();
   const sheet = page.getByRole("dialog");
@@ -153,7 +153,7 @@ test("rows are dragged, swapped, duplicated and removed, and the history tells i
   await button(page, "Save changes").click();
 
   await page.getByTestId("plan-card").getByText("Knee").click();
-  await expect(page.getByTestId("plan-history")).toContainText("Swapped: Quad set → Short-arc quad");
+  await expect(page.getByTestId("plan-history")).toContainText("Swapped: Quad set → Short arc quad");
   await expect(page.getByTestId("plan-history")).toContainText("3× a week → Mon, Thu");
   expect((await plansOf(therapist, patient))[0].items).toMatchObject([
     { exerciseId: "short-arc-quad", sets: 4, replacesItemId: plan.items[0].id },

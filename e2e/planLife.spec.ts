@@ -46,7 +46,7 @@ test("another patient's plan is copied without its notes, and kept as a template
   await expect(page.getByLabel("Note for the patient")).toHaveValue("");
   await expect(page.getByLabel("Name", { exact: true })).toHaveValue(/^Home exercises/);
 
-  await button(page, /^Actions for Home exercises/).click();
+  await button(page, "Actions for New plan").click();
   await button(page, "Save as a template").click();
   await page.getByLabel("Template name").fill("My knee start");
   await button(page, "Save template").click();

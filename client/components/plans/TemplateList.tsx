@@ -1,7 +1,8 @@
 import { useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { Chip, ChipRow } from "@/components/Chip";
 import { EmptyState } from "@/components/EmptyState";
 import { List } from "@/components/List";
 import { ListCard } from "@/components/ListCard";
@@ -12,9 +13,12 @@ import { Text } from "@/components/Text";
 import { space } from "@/constants/theme";
 import { useExerciseTitles } from "@/hooks/useExercises";
 import { useIsWide } from "@/hooks/useIsWide";
+import { useLanguage } from "@/hooks/useLanguage";
 import { isStarter } from "@/hooks/useTemplates";
 import type { MenuItems } from "@/lib/overlays";
 import type { Template } from "@shared/api/templates";
+import { regionLabels } from "@shared/exercises/labels";
+import type { BodyRegion } from "@shared/exercises/vocabulary";
 
 import { sizeFacts } from "./planFacts";
 import { useTemplateSearch } from "./useTemplateSearch";
@@ -39,7 +43,10 @@ export function TemplateList({
   const isWide = useIsWide();
   const titleOf = useExerciseTitles();
   const [text, setText] = useState("");
-  const found = useTemplateSearch(templates, useDeferredValue(text));
+  const language = useLanguage();
+  const [region, setRegion] = useState<BodyRegion>();
+  const regions = [...new Set(templates.flatMap(({ bodyRegion }) => bodyRegion ?? []))];
+  const found = useTemplateSearch(templates, useDeferredValue(text), region);
   const [own, starters] = [found.filter((template) => !isStarter(template)), found.filter(isStarter)];
   const lines = [
     ...(own.length > 0 ? (["own", ...own] as const) : []),
@@ -62,6 +69,13 @@ export function TemplateList({
     }
     return wrap(
       item,
+      <View style={styles.regions}>
+        <ChipRow label={t("plans.templates.regions")}>
+          {regions.map((value) => (
+            <Chip key={value} label={regionLabels[value][language]} selected={value === region} onPress={() => setRegion(value === region ? undefined : value)} />
+          ))}
+        </ChipRow>
+      </View>
       <ListCard
         testID="template-card"
         title={item.name}
@@ -105,4 +119,4 @@ export function TemplateList({
   );
 }
 
-const styles = StyleSheet.create({ search: { marginHorizontal: space.lg, marginTop: space.md } });
+const styles = StyleSheet.create({ search: { marginHorizontal: space.lg, marginTop: space.md }, regions: { paddingHorizontal: space.lg, paddingTop: space.xs } });

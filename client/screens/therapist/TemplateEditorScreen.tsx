@@ -21,7 +21,7 @@ export default function TemplateEditorScreen({ route, navigation }: ScreenProps<
   const draft = useDraft(templateId, null, template, emptyContent);
   const saving = useSaving(templateId, draft, templates.refetch);
   const { content } = draft;
-  const title = content.name.trim() || t("plans.templates.new");
+  const title = t(template ? "plans.templates.edit" : "plans.templates.new");
 
   const save = () =>
     saving.save({
@@ -49,7 +49,7 @@ export default function TemplateEditorScreen({ route, navigation }: ScreenProps<
   return (
     <Builder
       {...{ title, draft, saving }}
-      facts={[t("plans.templates.one"), draft.isDirty && t("plans.editor.autosaved")]}
+      facts={[draft.isDirty && t("plans.editor.autosaved")]}
       fields={<NameField draft={draft} error={saving.problems.name} />}
       menu={() => [
         { label: t("plans.actions.discard"), icon: "trash-2", danger: true, onPress: () => void discard() },

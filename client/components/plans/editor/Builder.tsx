@@ -76,7 +76,6 @@ export function Builder({
     .sort()
     .join();
   const selectedIds = useMemo(() => (chosen ? chosen.split(",") : []), [chosen]);
-  const picker = <Picker onPick={actions.toggle} selectedIds={selectedIds} autoFocus={isWide && !itemId} />;
   const startFrom =
     onStartFrom &&
     ({ label: t("plans.start.action"), icon: "layers", variant: "secondary", onPress: onStartFrom } as const);
@@ -108,17 +107,12 @@ export function Builder({
       ) : (
         startFrom && <Button {...startFrom} />
       );
-    return (
-      <Screen
-        title={title}
-        facts={facts}
-        scroll={false}
-        back={startedEmpty ? undefined : review}
-        footer={tray}
-      >
-        {picker}
+    const frame = (toolbar: ReactNode, grid: ReactNode) => (
+      <Screen {...{ facts, toolbar }} title={draft.content.name.trim() || title} scroll={false} back={startedEmpty ? undefined : review} footer={tray}>
+        {grid}
       </Screen>
     );
+    return <Picker onPick={actions.toggle} selectedIds={selectedIds} frame={frame} />;
   }
 
   const above = (
@@ -193,7 +187,7 @@ export function Builder({
             {pane}
             <View style={styles.footer}>{footer}</View>
           </View>
-          <View style={styles.library}>{picker}</View>
+          <View style={styles.library}><Picker onPick={actions.toggle} selectedIds={selectedIds} autoFocus={!itemId} /></View>
         </View>
       ) : (
         pane
@@ -222,7 +216,7 @@ export function Builder({
 const useStyles = makeStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: "row" },
   plan: { width: "46%", minWidth: 390, maxWidth: 560, borderRightWidth: 1, borderRightColor: colors.divider },
-  library: { flex: 1 },
+  library: { flex: 1, paddingTop: space.md },
   footer: {
     paddingHorizontal: space.lg,
     paddingVertical: space.md,

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import { Chip, ChipRow } from "@/components/Chip";
+import { Chip } from "@/components/Chip";
 import { Field } from "@/components/Field";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { Stack } from "@/components/Stack";
 import { useFormat } from "@/hooks/useFormat";
 import type { Dose } from "@shared/api/plans";
 import { sides } from "@shared/plans/vocabulary";
@@ -54,7 +55,7 @@ export function FrequencyFields({ dose, onChange }: DoseFieldProps) {
         optional
         hint={chosen.length > 0 ? undefined : t("plans.dose.weekdaysHint")}
       >
-        <ChipRow wrap label={t("plans.dose.weekdays")}>
+        <Stack row wrap gap="xs" role="group" aria-label={t("plans.dose.weekdays")}>
           {oneToSeven.map((day) => (
             <Chip
               key={day}
@@ -64,7 +65,7 @@ export function FrequencyFields({ dose, onChange }: DoseFieldProps) {
               onPress={() => toggle(day)}
             />
           ))}
-        </ChipRow>
+        </Stack>
       </Field>
     </>
   );

@@ -55,7 +55,8 @@ export const DoseStepper = memo(function DoseStepper({ field, value, onChange }:
       <Text aria-hidden variant="tag" color="secondary" center>
         {label}
       </Text>
-      <Stepper label={label} value={value} min={1} max={max} onChange={(next) => step(next - value)}>
+      <View><View style={styles.pill} />
+<Stepper label={label} value={value} min={1} max={max} onChange={(next) => step(next - value)}>
         <TextInput
           aria-label={label}
           inputMode="numeric"
@@ -71,17 +72,20 @@ export const DoseStepper = memo(function DoseStepper({ field, value, onChange }:
             event.preventDefault();
             step(direction);
           }}
-          style={[styles.input, value > 99 && styles.long]}
+          style={[styles.input, value > 99 && styles.long, value > 999 && styles.longest]}
         />
-      </Stepper>
+      </Stepper></View>
     </View>
   );
 });
 
 const useStyles = makeStyles(({ colors }) => ({
   column: { alignItems: "center", paddingTop: space.xs },
+  // Shows which two buttons belong to a number.
+  pill: { position: "absolute", inset: 3, borderRadius: radius.round, backgroundColor: colors.inset },
   input: {
-    width: 28,
+    position: "relative",
+    width: 26,
     height: size.target,
     padding: 0,
     borderRadius: radius.control,
@@ -90,5 +94,6 @@ const useStyles = makeStyles(({ colors }) => ({
     fontSize: 16,
     color: colors.text,
   },
-  long: { width: size.target },
+  longest: { width: size.target },
+  long: { fontSize: 12 },
 }));

@@ -53,6 +53,7 @@ export function PlanEditing({
   const saving = useSaving(planId, draft, refetch);
   const logs = useLogbook(patient.id).data?.logs;
   const [sheet, setSheet] = useState<"start" | "preview" | "template">();
+  const [isNew] = useState(!plan);
   const [copies, setCopies] = useState(0);
   const closeSheet = () => setSheet(undefined);
 
@@ -152,7 +153,7 @@ export function PlanEditing({
         // Rows that arrive from a template are shown at once, in place of the picker.
         key={copies}
         {...{ draft, saving, fields, footer, itemId }}
-        title={content.name.trim() || t("plans.new")}
+        title={t(isNew ? "plans.new" : "plans.editor.title")}
         facts={[patient.name, draft.isDirty && t("plans.editor.autosaved")]}
         onStartFrom={() => setSheet("start")}
         menu={() => [

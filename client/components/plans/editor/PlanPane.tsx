@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { space } from "@/constants/theme";
 import { useExercises } from "@/hooks/useExercises";
@@ -10,6 +10,8 @@ import { RowList } from "./RowList";
 
 // A row gets its place in the sortable list only after it has been measured.
 const PLACING_MS = 200;
+// Below this width the rows reach into the gutter, to keep their three steppers on one line.
+const STEPPERS_FIT_FROM = 380;
 
 interface PlanPaneProps extends Pick<EditorRowProps, "actions" | "onOpen"> {
   rows: PlanRow[];
@@ -22,6 +24,7 @@ interface PlanPaneProps extends Pick<EditorRowProps, "actions" | "onOpen"> {
 export function PlanPane({ rows, shownRowId, actions, onOpen, above, below }: PlanPaneProps) {
   const { byId } = useExercises();
   const [scrollView, setScrollView] = useState<ScrollView | null>(null);
+  const isNarrow = useWindowDimensions().width < STEPPERS_FIT_FROM;
   const content = useRef<View>(null);
   const viewHeight = useRef(0);
 
@@ -60,7 +63,7 @@ export function PlanPane({ rows, shownRowId, actions, onOpen, above, below }: Pl
       <View ref={content} collapsable={false} style={styles.content}>
         {above}
         {rows.length > 0 && (
-          <RowList rows={rows} renderRow={renderRow} onMove={actions.moveTo} scrollView={scrollView} />
+          <View style={isNarrow && styles.intoGutter}><RowList rows={rows} renderRow={renderRow} onMove={actions.moveTo} scrollView={scrollView} /></View>
         )}
         {below}
       </View>
@@ -68,4 +71,4 @@ export function PlanPane({ rows, shownRowId, actions, onOpen, above, below }: Pl
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: space.lg, gap: space.md } });
+const styles = StyleSheet.create({ content: { padding: space.lg, gap: space.md }, intoGutter: { marginHorizontal: -space.sm } });
