@@ -9,8 +9,9 @@ test.beforeEach(async ({ server }) => {
 });
 
 test("a plan is previewed, continued as a copy and ended", async ({ openAs }) => {
-  const plan = await activePlan(therapist, patient, ["quad-set", "clamshell"]);
-  const page = await openAs(therapist, `/app/patients/${patient.id}/plans/${plan.id}`);
+  await activePlan(therapist, patient, ["quad-set", "clamshell"]);
+  const page = await openAs(therapist, `/app/patients/${patient.id}`);
+  await button(page, /^Knee/).click();
   await button(page, "Preview as the patient").click();
   await expect(page.getByTestId("day-entry")).toHaveText([/Quad set/, /Clamshell/]);
   await button(page, "Tomorrow").click();

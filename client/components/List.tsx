@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { Ref } from "react";
-import { StyleSheet, View } from "react-native";
+import { useLayoutEffect, useRef, type Ref } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { space } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useEdgeInsets";
@@ -15,6 +15,20 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, "onRefresh"> {
 
 const Gap = () => <View style={styles.gap} />;
 
+/** A browser reports a cell's size late, and FlashList throws if the list has since become shorter. */
+function Cell({ onLayout, style, children, ref }: ViewProps & { ref?: Ref<View> }) {
+  const latest = useRef(onLayout);
+  useLayoutEffect(() => {
+    latest.current = onLayout;
+    return () => void (latest.current = undefined);
+  }, [onLayout]);
+  return (
+    <View ref={ref} style={style} onLayout={(event) => latest.current?.(event)}>
+      {children}
+    </View>
+  );
+}
+
 /** A recycling list with the page's gutter and gaps, for a `Screen` with `scroll={false}`. */
 export function List<Item>({ onRefresh, contentContainerStyle, ...rest }: ListProps<Item>) {
   const paddingBottom = addButtonClearance + useBottomInset();
@@ -22,6 +36,7 @@ export function List<Item>({ onRefresh, contentContainerStyle, ...rest }: ListPr
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      CellRendererComponent={Cell}
       ItemSeparatorComponent={Gap}
       // Every row drawn ahead is drawn again on each keystroke of a search.
       drawDistance={120}

@@ -29,13 +29,13 @@ interface PlanViewProps {
   patient: Patient;
   plan: Plan;
   today: string;
-  onDeleted: () => void;
+  onClose: () => void;
 }
 
-export function PlanView({ patient, plan, today, onDeleted }: PlanViewProps) {
+export function PlanView({ patient, plan, today, onClose }: PlanViewProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const actions = usePlanActions(patient, plan, today, onDeleted);
+  const actions = usePlanActions(patient, plan, today, onClose);
   const hasUnsavedEdits = useDrafts(patient.id).some(({ id }) => id === plan.id);
   const [sheet, setSheet] = useState<"preview" | "template" | { exerciseId: string }>();
   const closeSheet = () => setSheet(undefined);

@@ -69,13 +69,6 @@ export function TemplateList({
     }
     return wrap(
       item,
-      <View style={styles.regions}>
-        <ChipRow label={t("plans.templates.regions")}>
-          {regions.map((value) => (
-            <Chip key={value} label={regionLabels[value][language]} selected={value === region} onPress={() => setRegion(value === region ? undefined : value)} />
-          ))}
-        </ChipRow>
-      </View>
       <ListCard
         testID="template-card"
         title={item.name}
@@ -101,6 +94,18 @@ export function TemplateList({
         onSubmitEditing={() => isWide && text.trim() && best && onPress(best)}
         style={styles.search}
       />
+      <View style={styles.regions}>
+        <ChipRow label={t("plans.templates.regions")}>
+          {regions.map((value) => (
+            <Chip
+              key={value}
+              label={regionLabels[value][language]}
+              selected={value === region}
+              onPress={() => setRegion(value === region ? undefined : value)}
+            />
+          ))}
+        </ChipRow>
+      </View>
       <List
         data={lines}
         keyExtractor={(line) => (typeof line === "string" ? line : line.id)}
@@ -119,4 +124,7 @@ export function TemplateList({
   );
 }
 
-const styles = StyleSheet.create({ search: { marginHorizontal: space.lg, marginTop: space.md }, regions: { paddingHorizontal: space.lg, paddingTop: space.xs } });
+const styles = StyleSheet.create({
+  search: { marginHorizontal: space.lg, marginTop: space.md },
+  regions: { paddingHorizontal: space.lg, paddingTop: space.xs },
+});

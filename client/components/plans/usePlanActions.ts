@@ -17,7 +17,7 @@ import { printHandout } from "./printHandout";
 const showFailure = (error: unknown) => toast.error(errorText(error));
 
 /** What can be done with a plan in its present state, for menus and buttons alike. */
-export function usePlanActions(patient: Patient, plan: Plan, today: string, onDeleted?: () => void) {
+export function usePlanActions(patient: Patient, plan: Plan, today: string, closePlanPage?: () => void) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const practice = useMe()?.practice;
@@ -54,7 +54,7 @@ export function usePlanActions(patient: Patient, plan: Plan, today: string, onDe
       }))
     )
       return;
-    onDeleted?.();
+    closePlanPage?.();
     await deleteDraft(plan);
     dropDraft(plan.id);
   }
@@ -75,7 +75,10 @@ export function usePlanActions(patient: Patient, plan: Plan, today: string, onDe
     continue: offer(isOpen && status !== "draft", {
       label: t("plans.actions.continue"),
       icon: "copy",
-      onPress: () => openEditor(continueAsDraft(plan, today)),
+      onPress: () => {
+        closePlanPage?.();
+        openEditor(continueAsDraft(plan, today));
+      },
     }),
     end: offer(status === "active", {
       label: t("plans.actions.end"),

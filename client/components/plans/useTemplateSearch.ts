@@ -25,9 +25,14 @@ export function useTemplateSearch(templates: Template[], text: string, region?: 
     const words = wordsOf(fold(text));
     // A practice's own template names no region, so it belongs to those of its exercises.
     const isInRegion = ({ bodyRegion, items }: Template) =>
-      !region || (bodyRegion ? bodyRegion === region : items.some(({ exerciseId }) => byId.get(exerciseId)?.bodyRegion === region));
+      !region ||
+      (bodyRegion
+        ? bodyRegion === region
+        : items.some(({ exerciseId }) => byId.get(exerciseId)?.bodyRegion === region));
     const matching = (field: "name" | "all") =>
       keys.filter((key) => words.every((word) => key[field].includes(word)));
-    return [...new Set([...matching("name"), ...matching("all")])].map(({ template }) => template).filter(isInRegion);
+    return [...new Set([...matching("name"), ...matching("all")])]
+      .map(({ template }) => template)
+      .filter(isInRegion);
   }, [keys, text, region, byId]);
 }

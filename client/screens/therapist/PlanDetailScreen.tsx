@@ -16,7 +16,7 @@ export default function PlanDetailScreen({ route, navigation }: ScreenProps<"Pla
   const plan = plans.data?.find(({ id }) => id === planId);
 
   if (patient.data && plan)
-    return <PlanView patient={patient.data} plan={plan} today={plans.today} onDeleted={navigation.goBack} />;
+    return <PlanView patient={patient.data} plan={plan} today={plans.today} onClose={navigation.goBack} />;
 
   const missing = () => (
     <EmptyState

@@ -108,7 +108,13 @@ export function Builder({
         startFrom && <Button {...startFrom} />
       );
     const frame = (toolbar: ReactNode, grid: ReactNode) => (
-      <Screen {...{ facts, toolbar }} title={draft.content.name.trim() || title} scroll={false} back={startedEmpty ? undefined : review} footer={tray}>
+      <Screen
+        {...{ facts, toolbar }}
+        title={draft.content.name.trim() || title}
+        scroll={false}
+        back={startedEmpty ? undefined : review}
+        footer={tray}
+      >
         {grid}
       </Screen>
     );
@@ -187,7 +193,9 @@ export function Builder({
             {pane}
             <View style={styles.footer}>{footer}</View>
           </View>
-          <View style={styles.library}><Picker onPick={actions.toggle} selectedIds={selectedIds} autoFocus={!itemId} /></View>
+          <View style={styles.library}>
+            <Picker onPick={actions.toggle} selectedIds={selectedIds} autoFocus={!itemId} />
+          </View>
         </View>
       ) : (
         pane

@@ -55,26 +55,28 @@ export const DoseStepper = memo(function DoseStepper({ field, value, onChange }:
       <Text aria-hidden variant="tag" color="secondary" center>
         {label}
       </Text>
-      <View><View style={styles.pill} />
-<Stepper label={label} value={value} min={1} max={max} onChange={(next) => step(next - value)}>
-        <TextInput
-          aria-label={label}
-          inputMode="numeric"
-          selectTextOnFocus
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={1.3}
-          value={typed ?? String(value)}
-          onChangeText={type}
-          onBlur={() => setTyped(null)}
-          onKeyPress={(event) => {
-            const direction = { ArrowUp: 1, ArrowDown: -1 }[event.nativeEvent.key];
-            if (!direction) return;
-            event.preventDefault();
-            step(direction);
-          }}
-          style={[styles.input, value > 99 && styles.long, value > 999 && styles.longest]}
-        />
-      </Stepper></View>
+      <View>
+        <View style={styles.pill} />
+        <Stepper label={label} value={value} min={1} max={max} onChange={(next) => step(next - value)}>
+          <TextInput
+            aria-label={label}
+            inputMode="numeric"
+            selectTextOnFocus
+            keyboardAppearance={scheme}
+            maxFontSizeMultiplier={1.3}
+            value={typed ?? String(value)}
+            onChangeText={type}
+            onBlur={() => setTyped(null)}
+            onKeyPress={(event) => {
+              const direction = { ArrowUp: 1, ArrowDown: -1 }[event.nativeEvent.key];
+              if (!direction) return;
+              event.preventDefault();
+              step(direction);
+            }}
+            style={[styles.input, value > 99 && styles.long, value > 999 && styles.longest]}
+          />
+        </Stepper>
+      </View>
     </View>
   );
 });

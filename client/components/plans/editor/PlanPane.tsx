@@ -63,7 +63,9 @@ export function PlanPane({ rows, shownRowId, actions, onOpen, above, below }: Pl
       <View ref={content} collapsable={false} style={styles.content}>
         {above}
         {rows.length > 0 && (
-          <View style={isNarrow && styles.intoGutter}><RowList rows={rows} renderRow={renderRow} onMove={actions.moveTo} scrollView={scrollView} /></View>
+          <View style={isNarrow && styles.intoGutter}>
+            <RowList rows={rows} renderRow={renderRow} onMove={actions.moveTo} scrollView={scrollView} />
+          </View>
         )}
         {below}
       </View>
@@ -71,4 +73,7 @@ export function PlanPane({ rows, shownRowId, actions, onOpen, above, below }: Pl
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: space.lg, gap: space.md }, intoGutter: { marginHorizontal: -space.sm } });
+const styles = StyleSheet.create({
+  content: { padding: space.lg, gap: space.md },
+  intoGutter: { marginHorizontal: -space.sm },
+});
