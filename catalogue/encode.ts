@@ -28,7 +28,7 @@ async function encodeAnimation(scene: Scene): Promise<Buffer> {
   return sharp(Buffer.concat(pixels), {
     raw: { width: WIDTH, height: HEIGHT * frames.length, channels: 3, pageHeight: HEIGHT },
   })
-    .webp({ quality: 70, effort: 2, loop: 0, delay: frames.map(({ milliseconds }) => milliseconds) })
+    .webp({ quality: 62, effort: 2, loop: 0, delay: frames.map(({ milliseconds }) => milliseconds) })
     .toBuffer();
 }
 

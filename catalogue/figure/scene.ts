@@ -12,7 +12,7 @@ import { armLayers, legLayers } from "./draw/limbs";
 import { backToFront } from "./draw/order";
 import { colours, lookFor, type Look } from "./draw/palette";
 import { whereIs } from "./draw/places";
-import { parseProps, propLayers, type Prop } from "./draw/props";
+import { parseProps, propLayers, PULLEY_HEIGHT, type Prop } from "./draw/props";
 import type { Figure, Layer } from "./draw/sections";
 import { shapeToSvg, type Shape } from "./draw/shapes";
 import { trunkLayer } from "./draw/trunk";
@@ -22,7 +22,7 @@ import { solveMotion, type Motion } from "./pose/motion";
 import { positions } from "./pose/positions";
 import { surfaces } from "./pose/surfaces";
 import type { Moment } from "./pose/timeline";
-import { shares } from "./vector";
+import { shares, type Vector } from "./vector";
 
 const SAMPLES_PER_STRETCH = 6;
 
@@ -61,6 +61,7 @@ export class Scene {
 
     const surroundings = [
       ...this.furniture.flatMap(({ extent }) => extent),
+      ...held.filter(({ name }) => name === "pulley").map((): Vector => [0, PULLEY_HEIGHT, 0]),
       ...held.flatMap(({ places }) => places.map((place) => whereIs(place, this.start, this.start))),
     ];
     const skeletons = this.samples.flat().map(({ skeleton }) => skeleton);

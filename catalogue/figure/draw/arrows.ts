@@ -36,14 +36,17 @@ const shifted = (path: Point[], [x, y]: Point) => path.map((point): Point => [po
 
 /** Rounds off the corners, and brings the arrow to a length that reads well. */
 function tidy(path: Point[], width: number, isLoop: boolean): Point[] {
-  let points = path.map(([x, y]): Vector => [x, y, 0]);
-  for (let pass = 0; pass < 2; pass++) {
+  // One clean bow through the ends and the middle reads better than every wobble of the true path.
+  const guides = isLoop ? path : [path[0]!, path[path.length >> 1]!, path.at(-1)!];
+  let points = guides.map(([x, y]): Vector => [x, y, 0]);
+  if (!isLoop) points[1] = mix(mix(points[0]!, points[2]!, 0.5), points[1]!, 1.35);
+  for (let pass = 0; pass < 3; pass++) {
     const cut = points
       .slice(1)
       .flatMap((to, index) => [0.25, 0.75].map((share) => mix(points[index]!, to, share)));
     points = [points[0]!, ...cut, points.at(-1)!];
   }
-  const long = travel(path);
+  const long = Math.max(travel(guides), 0.01);
   const factor = clamp(long, width * (isLoop ? 0.35 : 0.1), width * (isLoop ? 0.6 : 0.27)) / long;
   const middle = points[Math.floor(points.length / 2)]!;
   return points.map((point) => mix(middle, point, factor)).map(([x, y]) => [x, y]);

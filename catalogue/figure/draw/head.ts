@@ -104,7 +104,7 @@ function mouthShapes(figure: Figure, jaw: Vector): Shape[] {
 
 export function headLayer(figure: Figure): Layer {
   const { pose, skeleton, look } = figure;
-  const { outline, seen } = headTools(figure);
+  const { point, outline, seen } = headTools(figure);
   const skin = { fill: look.skin, edge: darken(look.skin, 0.22) };
   const open = valueOf(pose, "jaw");
   const jaw: Vector = [valueOf(pose, "jaw.ahead") * 1.6 - open, -open * 3.2, valueOf(pose, "jaw.side") * 1.7];
@@ -133,6 +133,7 @@ export function headLayer(figure: Figure): Layer {
     bias: 9,
     shapes: [
       ...bun,
+      { polygons: [hull(hairGrid.flat().map(({ at }) => point(at)))], fill: look.hair },
       ...ears.filter(({ isNear }) => !isNear).map(({ shape }) => shape),
       { polygons: [...face, ...nose], ...skin },
       ...(facesUs ? [{ polygons: nose, fill: darken(look.skin, 0.09) }] : []),

@@ -11,7 +11,7 @@ export const colours = {
   white: "#ffffff",
   linen: "#c9d6da",
   mat: "#cfe0e2",
-  wall: "#dfe8eb",
+  wall: "#ecf3f6",
   wood: "#c8b79f",
   band: "#cf3f7f",
   iron: "#566070",

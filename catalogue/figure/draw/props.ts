@@ -29,6 +29,7 @@ interface Held extends Prop {
 }
 type Drawer = (held: Held) => Layer[];
 
+export const PULLEY_HEIGHT = 175;
 const BEHIND_ALL = -500;
 const layer = (anchor: Vector, shapes: Shape[], bias = 5): Layer => ({ name: "prop", anchor, bias, shapes });
 const axisOf = ({ skeleton, places }: Held, index: number, axis: Vector) =>
@@ -200,7 +201,7 @@ const props: Record<string, [equipment: Equipment | null, draw: Drawer]> = {
   pulley: [
     "pulley",
     ({ camera, points, startPoints }) => {
-      const wheel = atHeight(mean(startPoints), 182);
+      const wheel = atHeight(mean(startPoints), PULLEY_HEIGHT);
       const ropes = points.flatMap((point) => strand(camera, [point, wheel], colours.iron, 0.8));
       const hanger = strand(camera, [wheel, atHeight(wheel, 230)], colours.iron, 1.6);
       return [

@@ -76,7 +76,13 @@ function touch(intent: Intent, instruction: Extract<Instruction, { kind: "touch"
   );
   intent.reaches = intent.reaches.filter((reach) => reach.part.limb !== part.limb);
   intent.contacts = intent.contacts.filter(
-    (contact) => !(context && contact.grip === "rests" && contact.point.limb === part.limb),
+    (contact) =>
+      !(
+        context &&
+        !part.name.endsWith(".knee") &&
+        contact.grip === "rests" &&
+        contact.point.limb === part.limb
+      ),
   );
 
   const axisOfGap = normal.findIndex(Boolean);

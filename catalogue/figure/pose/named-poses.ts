@@ -11,8 +11,8 @@ export const armPoses: Record<string, string> = {
   t: arm(0, 88, 0, 0, 0),
   wide: arm(90, 88, 0, 0, 0),
   y: arm(0, 145, 85, 0, 0),
-  w: arm(0, 45, 88, 105, -85),
-  goalpost: arm(0, 88, 88, 90, -85),
+  w: arm(0, 45, 88, 105, 0),
+  goalpost: arm(0, 88, 88, 90, 0),
   scaption: arm(88, 50, 0, 0, 0),
   bent: arm(0, 6, 0, 90, 0),
   across: arm(88, -48, -80, 8, 0),
@@ -21,8 +21,9 @@ export const armPoses: Record<string, string> = {
   behindHead: "shoulder ~20 out ~125 turn ~80, elbow ~130 turn ~0, hand on head, hand flat",
   behindBack: "shoulder ~-40 out ~15 turn ~-85, elbow ~90 turn ~0, backOfHand on lowBack",
   lap: "shoulder ~10 out ~8 turn ~-15, elbow ~55 turn ~-80, hand on thigh",
-  prayer: `${arm(22, 22, -55, 98, 0)}, shoulder turn ~-58, elbow turn ~-5, wrist ~-70, hand flat, hand on other.hand`,
-  pillow: `${arm(0, 128, 88, 112, -85)}, shoulder ~14, hand flat`,
+  prayer:
+    "shoulder ~25 out ~30 turn ~-55, elbow ~110 turn -62, wrist -72 side 0, hand flat, hand on chest ahead 15 down 2 out 1.6",
+  pillow: `${arm(0, 128, 88, 112, 0)}, shoulder ~14, hand flat`,
 };
 
 const hand = (knuckles: number, mid: number, tip: number, thumb: string, spread = 0) =>

@@ -56,7 +56,7 @@ export const positions: Record<string, Position> = {
   },
   "long-sitting": { pose: "hip 86 out 3, ankle -10, pelvis on floor, heel rests floor, arm lap" },
   "floor-sitting": {
-    pose: "body -18, hip 108 out 4, knee 95, ankle -35, pelvis on floor, foot on floor, hand on floor, shoulder -42 out 12 turn 60, elbow 5",
+    pose: "body -28, hip 102 out 4, knee 95, ankle -35, pelvis on floor, foot on floor, hand on floor, shoulder -58 out 12 turn 60, elbow 5",
   },
   supine: { pose: supine("floor") },
   "supine-bed": { pose: supine("bed") },

@@ -14,7 +14,7 @@ export interface Frame extends Moment {
 }
 
 const MOST_FRAMES = 52;
-const FRAME_MILLISECONDS = 70;
+const FRAME_MILLISECONDS = 75;
 const durations = { quick: 500, usual: 1200, hold: 1200, slow: 2800 };
 
 const ease = (share: number) => (1 - Math.cos(share * Math.PI)) / 2;

@@ -5,7 +5,7 @@ export default {
     start: "hook-lying, hip out 6",
     props: "ball knee",
     show: "adductors",
-    view: "15 48",
+    view: "32 28",
     arrows: "knee push in",
   },
 } satisfies Movements;
