@@ -14,10 +14,14 @@ async function fetchNews(patientId: string | undefined) {
   const known = patientId ? logbookQuery.peek(input) : undefined;
   if (!known) return false;
   const news = await callApi("GET /patients/:id/logbook", { ...input, query: { since: known.cursor } });
-  return logbookQuery.update(input, ({ logs }) => {
+  let isWhole = false;
+  const isApplied = logbookQuery.update(input, (logbook) => {
     const changedIds = new Set(news.logs.map((log) => log.id));
-    return { ...news, logs: [...logs.filter((log) => !changedIds.has(log.id)), ...news.logs] };
+    const logs = [...logbook.logs.filter((log) => !changedIds.has(log.id)), ...news.logs];
+    isWhole = logs.length === news.total;
+    return { ...news, logs };
   });
+  return isApplied && isWhole;
 }
 
 export const logbookQuery: QueryDefinition<"GET /patients/:id/logbook"> = defineQuery(
@@ -38,7 +42,7 @@ export const logbookQuery: QueryDefinition<"GET /patients/:id/logbook"> = define
         return logs === logbook.logs ? logbook : { ...logbook, logs };
       },
     },
-    whenUnknown: (): Logbook => ({ logs: [], lastSyncAt: null, cursor: new Date(0).toISOString() }),
+    whenUnknown: (): Logbook => ({ logs: [], total: 0, lastSyncAt: null, cursor: new Date(0).toISOString() }),
     onChange: ({ patientId }) => fetchNews(patientId),
   },
 );
@@ -47,6 +51,9 @@ export const logbookQuery: QueryDefinition<"GET /patients/:id/logbook"> = define
 export function useLogbook(patientId: string) {
   return useApiQuery(logbookQuery, { params: { id: patientId } });
 }
+
+/** Loads a logbook ahead of the screen that shows it. */
+export const prefetchLogbook = (patientId: string) => logbookQuery.prefetch({ params: { id: patientId } });
 
 export type NewLog = Omit<CompletionInput, "id" | "patientId" | "completedAt" | "localDate"> & {
   /** Today on this device, unless given. */

@@ -81,8 +81,14 @@ export async function getLogbook(context: Context, patientId: string, since?: st
       return writing.now;
     }).catch(() => lastSyncAt);
   }
+  const logs = await logsOf(context, patientId, since);
+  const { total } = await context.db
+    .selectFrom("completions")
+    .select((eb) => eb.fn.countAll<number>().as("total"))
+    .where("patientId", "=", patientId)
+    .executeTakeFirstOrThrow();
   // The cursor lags, because a write that began before this answer may commit after it.
-  return { logs: await logsOf(context, patientId, since), lastSyncAt, cursor: shiftInstant(now, -MINUTE_MS) };
+  return { logs, total, lastSyncAt, cursor: shiftInstant(now, -MINUTE_MS) };
 }
 
 export async function getProgress(context: Context, patientId: string) {

@@ -59,10 +59,11 @@ function axisOf({ period, width, format, changeDates }: Frame) {
   const xOf = (date: CalendarDate) => LEFT + ((daysBetween(period.from, date) + 0.5) / 7) * slot;
   const every = Math.ceil(DATE_LABEL_WIDTH / slot);
   const labels: Drawing["labels"] = [];
-  for (let week = weekCount - 1; week >= 0; week -= every) {
+  // From the last week whose label does not run over the edge.
+  for (let week = Math.floor(weekCount - 0.5 - 26 / slot); week >= 0; week -= every) {
     const start = addDays(period.from, 7 * week);
     const text = weekCount > 52 ? `${start.slice(5, 7)}/${start.slice(0, 4)}` : format.date(start, "short");
-    const x = round(Math.min(LEFT + (week + 0.5) * slot, width - 26));
+    const x = round(LEFT + (week + 0.5) * slot);
     labels.push({ x, y: CHART_HEIGHT - 5, text, ink: "label", anchor: "middle" });
   }
   const marks = changeDates

@@ -36,6 +36,7 @@ export type CompletionInput = z.input<typeof completionInput>;
 
 export const logbook = z.object({
   logs: z.array(log),
+  total: z.int().describe("How many logs there are in all, which tells a copy that some were erased"),
   lastSyncAt: instant.nullable().describe("When the patient's device last reached the server"),
   cursor: instant.describe("Pass it as `since` to get what has changed after this answer"),
 });

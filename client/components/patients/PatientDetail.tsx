@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -13,6 +14,7 @@ import { Screen } from "@/components/Screen";
 import { SyncStatus } from "@/components/sync/SyncStatus";
 import { VideosTab } from "@/components/videos/VideosTab";
 import { space } from "@/constants/theme";
+import { prefetchLogbook } from "@/hooks/useCompletions";
 import { usePatient } from "@/hooks/usePatients";
 import { showMenu } from "@/lib/overlays";
 import { navigationRef } from "@/navigation/navigationRef";
@@ -48,6 +50,7 @@ export function PatientDetail({ patientId, tab, onTabChange, onDeleted }: Patien
   const calendar = usePracticeCalendar();
   const { menuOf, showInvite, sheets } = usePatientActions(onDeleted);
   const patient = query.data;
+  useEffect(() => void prefetchLogbook(patientId), [patientId]);
 
   if (!patient) {
     return (
