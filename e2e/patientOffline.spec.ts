@@ -96,7 +96,7 @@ test("after a week offline every log is there once, on its own date, and the dem
     const demo = page.locator(`img[src$="${demoPaths[0]}"]`);
     await expect.poll(() => demo.evaluate((picture) => picture.naturalWidth)).toBeGreaterThan(0);
     await press(page, "Set 1 done");
-    await page.getByRole("radio", { name: `Pain ${7 - day}` }).click();
+    await page.getByRole("radio", { name: `Pain ${7 - day}`, exact: true }).click();
     await press(page, "Save");
     await expect(page.getByText("Done for today")).toBeVisible();
   }
