@@ -34,19 +34,21 @@ const inside = ({ left, top, width, height }: Window, [x, y]: Point) =>
   Math.min(x - left, left + width - x, y - top, top + height - y);
 const shifted = (path: Point[], [x, y]: Point) => path.map((point): Point => [point[0] + x, point[1] + y]);
 
-/** Rounds off the corners, and brings the arrow to a length that reads well. */
+/** One clean bow through the ends and the middle reads better than every wobble of the true path. */
+function bow(path: Vector[]): Vector[] {
+  const [from, to] = [path[0]!, path.at(-1)!];
+  const pull = mix(mix(from, to, 0.5), path[path.length >> 1]!, 2);
+  return shares(16).map((share) => mix(mix(from, pull, share), mix(pull, to, share), share));
+}
+
+const cutCorners = (path: Vector[]) =>
+  path.slice(1).flatMap((to, index) => [0.25, 0.75].map((share) => mix(path[index]!, to, share)));
+
+/** Smooths a path, and brings it to a length that reads well. */
 function tidy(path: Point[], width: number, isLoop: boolean): Point[] {
-  // One clean bow through the ends and the middle reads better than every wobble of the true path.
-  const guides = isLoop ? path : [path[0]!, path[path.length >> 1]!, path.at(-1)!];
-  let points = guides.map(([x, y]): Vector => [x, y, 0]);
-  if (!isLoop) points[1] = mix(mix(points[0]!, points[2]!, 0.5), points[1]!, 1.35);
-  for (let pass = 0; pass < 3; pass++) {
-    const cut = points
-      .slice(1)
-      .flatMap((to, index) => [0.25, 0.75].map((share) => mix(points[index]!, to, share)));
-    points = [points[0]!, ...cut, points.at(-1)!];
-  }
-  const long = Math.max(travel(guides), 0.01);
+  const flat = path.map(([x, y]): Vector => [x, y, 0]);
+  const points = isLoop ? cutCorners(cutCorners(flat)) : bow(flat);
+  const long = Math.max(travel(points.map(([x, y]) => [x, y])), 0.01);
   const factor = clamp(long, width * (isLoop ? 0.35 : 0.1), width * (isLoop ? 0.6 : 0.27)) / long;
   const middle = points[Math.floor(points.length / 2)]!;
   return points.map((point) => mix(middle, point, factor)).map(([x, y]) => [x, y]);
