@@ -70,7 +70,7 @@ export const ExerciseCard = memo(function ExerciseCard(props: ExerciseCardProps)
       {onPreview && (
         <IconButton
           icon="info"
-          color="secondary"
+          color="outline"
           label={i18n.t("exercises.preview", { title })}
           onPress={() => onPreview(exercise)}
           style={[styles.preview, asRow && styles.previewInRow]}

@@ -8,7 +8,7 @@ import type { Exercise } from "@shared/api/exercises";
 import { demoStillPath } from "@shared/exercises/demoPaths";
 import type { Side } from "@shared/plans/vocabulary";
 
-import { mirrorFor, pictureRatio } from "./picture";
+import { demoGround, mirrorFor, pictureRatio } from "./picture";
 
 interface ExerciseThumbProps {
   exercise: Exercise | undefined;
@@ -28,7 +28,10 @@ export function ExerciseThumb({ exercise, size = 56, side, style }: ExerciseThum
   const styles = useStyles();
   const still = exercise && stillOf(exercise);
   return (
-    <View aria-hidden style={[styles.frame, { width: size }, style]}>
+    <View
+      aria-hidden
+      style={[styles.frame, { width: size }, exercise?.mediaType === "demo" && demoGround, style]}
+    >
       {still ? (
         <MediaImage
           path={still}
