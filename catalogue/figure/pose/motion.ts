@@ -68,6 +68,8 @@ function between(from: KeyPose, to: KeyPose, blend: Pose, share: number, walls: 
   const stiffness = stiffnessOf({ ...to, exact: new Set() });
   // With nothing to stand on, as in a jump, the body keeps to its blended path.
   for (const name of ["x", "y", "z"]) stiffness[controlIndex[name]!] = 0.05;
+  // A swinging foot must not drag the body along with it.
+  if (stepping.size > 0) for (const name of ["x", "z", "body"]) stiffness[controlIndex[name]!] = 1.5;
   const body = solve({
     guess: blend,
     preferred: blend,
