@@ -10,6 +10,7 @@ export const limits = {
   patientsPerPractice: 50_000,
   importBytes: 10_000_000,
   importRows: 20_000,
+  openRequestsPerPatient: 20,
   passwordMinLength: 8,
   inviteDays: 14,
   erasureDays: 14,

@@ -2,17 +2,15 @@ import { useMemo } from "react";
 
 import { newId } from "@/lib/ids";
 import { removeById } from "@/lib/lists";
-import { isWriteTo, submitWrite, type WriteTo } from "@/lib/outbox";
-import { allWrites } from "@/lib/outbox/store";
+import { submitWrite, type WriteTo } from "@/lib/outbox";
 import { defineQuery, useApiQuery } from "@/lib/queries";
-import type { Answer } from "@/lib/queryCache";
-import { queryClient } from "@/lib/queryClient";
 import { currentUser, useSession } from "@/lib/session";
 import type { RouteInput } from "@shared/api";
 import type { Appointment } from "@shared/api/appointments";
 import { durationMinutes } from "@shared/appointments/rules";
 import { addDays, localDateAt, weekStart, type CalendarDate } from "@shared/dates";
 
+import { knownFromLists, queuedCreate } from "./knownRecords";
 import { useLocalDate } from "./useLocalDate";
 
 type Filter = NonNullable<RouteInput<"GET /appointments">["query"]>;
@@ -57,12 +55,9 @@ function place(list: Appointment[], entry: Appointment, filter: Filter = {}) {
 const changed = (entry: Appointment, { body, result }: WriteTo<"PATCH /appointments/:id">) =>
   result ?? { ...entry, ...body };
 
-/** From any list in memory or the outbox: enough to open or move an appointment without a connection. */
 function knownAppointment(id: string) {
-  const lists = queryClient.getQueriesData<Answer<Appointment[]>>({ queryKey: ["GET /appointments"] });
-  const listed = lists.flatMap(([, answer]) => answer?.data ?? []).find((entry) => entry.id === id);
-  const booking = allWrites().find((write) => write.recordId === id && write.route === "POST /appointments");
-  return listed ?? (booking && isWriteTo(booking, "POST /appointments") ? draftOf(booking) : undefined);
+  const booking = queuedCreate("POST /appointments", id);
+  return knownFromLists<Appointment>("GET /appointments", id) ?? (booking && draftOf(booking));
 }
 
 const appointmentsQuery = defineQuery("GET /appointments", {

@@ -15,11 +15,11 @@ export function useSubmit<Values extends FieldValues, Parsed>(
 ) {
   const isSending = useRef(false);
 
-  async function sendOnce(values: Parsed) {
+  async function sendOnce(values: Parsed, sender: typeof send) {
     if (isSending.current) return;
     isSending.current = true;
     try {
-      await send(values);
+      await sender(values);
     } catch (error) {
       const field = fieldOfError[errorCodeOf(error)];
       form.setError(field ?? "root", { message: errorText(error) }, { shouldFocus: true });
@@ -27,8 +27,12 @@ export function useSubmit<Values extends FieldValues, Parsed>(
     isSending.current = false;
   }
 
+  /** For a second button that does something else with the same values. */
+  const submitWith = (sender: typeof send) => void form.handleSubmit((values) => sendOnce(values, sender))();
+
   return {
-    submit: () => void form.handleSubmit(sendOnce)(),
+    submit: () => submitWith(send),
+    submitWith,
     isSubmitting: form.formState.isSubmitting,
     problem: form.formState.errors.root?.message,
   };

@@ -12,7 +12,12 @@ export interface PickedMedia {
   durationSec?: number;
 }
 
-export function checkLimits({ mediaType, size = 0, durationSec = 0 }: PickedMedia) {
+/** The one document is an invoice's PDF. */
+export type FileToUpload = Omit<PickedMedia, "mediaType"> & {
+  mediaType: PickedMedia["mediaType"] | "document";
+};
+
+export function checkLimits({ mediaType, size = 0, durationSec = 0 }: FileToUpload) {
   if (isVideoTooLong(durationSec)) throw new ApiError("video_too_long");
   if (size > (mediaType === "video" ? limits.videoBytes : limits.imageBytes)) {
     throw new ApiError("file_too_large");

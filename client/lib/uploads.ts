@@ -9,7 +9,7 @@ import { uploadedPath } from "./mediaPaths";
 import { queueWrite } from "./outbox";
 import { findWrite } from "./outbox/store";
 import { uploadRoute, type Write, type WriteTo } from "./outbox/write";
-import { checkLimits, type PickedMedia } from "./pickedMedia";
+import { checkLimits, type FileToUpload } from "./pickedMedia";
 
 const completeTimeoutMs = 120_000;
 
@@ -20,7 +20,10 @@ export const useUploadProgress = (uploadId: string | undefined) =>
   useProgress((progress) => progress[uploadId ?? ""] ?? 0);
 
 /** Returns the file's `mediaPath` at once. A write that names this path waits for the upload. */
-export async function queueUpload(media: PickedMedia, options: { planItemId?: string; label?: string } = {}) {
+export async function queueUpload(
+  media: FileToUpload,
+  options: { planItemId?: string; label?: string } = {},
+) {
   checkLimits(media);
   const id = newId();
   try {

@@ -18,6 +18,7 @@ async function sendMedia(store: MediaStore, media: MediaRow, request: Request, r
     "Content-Type": media.contentType,
     "Content-Length": String(range ? range.end - range.start + 1 : media.size),
   });
+  if (media.mediaType === "document") response.set("Content-Disposition", "attachment");
   // Players hang up whenever they have seen enough.
   await pipeline(content, response).catch(() => undefined);
 }

@@ -26,11 +26,12 @@ export async function rememberErased(context: SystemContext, kind: "patient" | "
   context.afterCommit(() => context.platform.database.scrub?.());
 }
 
-/** Can be repeated. The patient's rows in other tables go through their foreign keys. */
+/** Can be repeated. The patient's rows in other tables go through their foreign keys; issued invoices stay. */
 export async function erasePatient(context: SystemContext, patientId: string) {
   const { db } = context;
   await rememberErased(context, "patient", patientId);
   const media = await db.selectFrom("media").select("id").where("patientId", "=", patientId).execute();
+  await db.deleteFrom("invoices").where("patientId", "=", patientId).where("status", "=", "draft").execute();
   const erased = await db
     .deleteFrom("patients")
     .where("id", "=", patientId)

@@ -17,7 +17,7 @@ export function ownExercisesQuery({ db, caller }: Context) {
     .selectFrom("exercises")
     .leftJoin("media", "media.id", "exercises.mediaId")
     .selectAll("exercises")
-    .select("media.mediaType")
+    .select((eb) => eb.ref("media.mediaType").$castTo<"image" | "video" | null>().as("mediaType"))
     .where("exercises.practiceId", "=", caller.practiceId);
 }
 

@@ -56,7 +56,8 @@ export async function attachMedia(
   const media = found(await query.executeTakeFirst());
   if ((media.attachedAt || media.patientId) && media.patientId !== patientId) throw new Refusal("not_found");
   if (media.status !== "ready") throw new Refusal(media.failure ?? "upload_incomplete");
-  if (use.mediaType && media.mediaType !== use.mediaType) throw new Refusal("unsupported_media");
+  const allowed = use.mediaType ? [use.mediaType] : ["image", "video"];
+  if (!allowed.includes(media.mediaType)) throw new Refusal("unsupported_media");
   await db
     .updateTable("media")
     .set({ patientId, attachedAt: media.attachedAt ?? now })

@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { isVideoTooLong } from "@shared/limits";
 import { Refusal } from "../errors";
 
@@ -61,4 +62,11 @@ export async function cleanVideo(source: string, target: string) {
   } finally {
     input.dispose();
   }
+}
+
+/** An invoice is kept byte for byte, and is only ever served as a download. */
+export async function checkedPdf(source: string) {
+  const bytes = await readFile(source);
+  if (bytes.toString("latin1", 0, 5) !== "%PDF-") throw new Refusal("unsupported_media");
+  return bytes;
 }

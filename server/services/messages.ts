@@ -142,7 +142,7 @@ export async function sendMessage(context: Context, input: ParsedBody<"POST /mes
     clientId: input.clientId,
     text: input.text ?? null,
     mediaId: media?.id ?? null,
-    mediaType: media?.mediaType ?? null,
+    mediaType: media ? (media.mediaType === "video" ? "video" : "image") : null,
     sentAt: now,
     readAt: null,
   };

@@ -4,9 +4,9 @@ import { found } from "../errors";
 import type { Account, Context } from "./access";
 import { mediaPathFor } from "./media";
 
-type Row = Record<string, unknown>;
+export type Row = Record<string, unknown>;
 
-interface RecordPart {
+export interface RecordPart {
   /** Its name in the export. */
   kind: string;
   orderBy: string;
@@ -39,17 +39,38 @@ export const recordParts: Partial<Record<keyof Tables, RecordPart>> = {
   },
   completions: { kind: "completions", orderBy: "completedAt", flags: ["byTherapist"] },
   patient_syncs: { kind: "deviceSyncs", orderBy: "syncedAt" },
+  appointments: { kind: "appointments", orderBy: "start" },
+  invoices: {
+    kind: "invoices",
+    orderBy: "datedAt",
+    json: ["snapshot"],
+    isDraft: ({ status }) => status === "draft",
+  },
+  invoice_lines: {
+    kind: "invoiceLines",
+    orderBy: "position",
+    via: { column: "invoiceId", table: "invoices" },
+  },
   media: { kind: "media", orderBy: "updatedAt", without: ["received"] },
   messages: { kind: "messages", orderBy: "position", without: ["clientId"] },
   video_submissions: { kind: "videos", orderBy: "createdAt", json: ["dose"] },
   notifications: { kind: "notifications", orderBy: "createdAt" },
 };
 
-function tidy(row: Row, { json = [], flags = [], without = [] }: RecordPart) {
+export function tidy(stored: object, { json = [], flags = [], without = [] }: Partial<RecordPart>) {
+  const row = stored as Row;
   for (const column of ["practiceId", "patientId", ...without]) delete row[column];
   for (const column of json) if (typeof row[column] === "string") row[column] = JSON.parse(row[column]);
   for (const column of flags) row[column] = Boolean(row[column]);
   return row;
+}
+
+export function linkFiles(context: Context<Account>, records: Record<string, Row[]>) {
+  for (const file of records.media ?? [])
+    if (file.status === "ready") file.mediaPath = mediaPathFor(context, String(file.id));
+  for (const invoice of records.invoices ?? [])
+    if (invoice.pdfMediaId) invoice.pdfPath = mediaPathFor(context, String(invoice.pdfMediaId));
+  return records;
 }
 
 /** All that is stored about a patient. The caller must have been found to be allowed to see them. */
@@ -94,7 +115,5 @@ export async function patientRecord(context: Context<Account>, patientId: string
       .map((row) => tidy(row, part));
   }
 
-  for (const file of rowsOf("media"))
-    if (file.status === "ready") file.mediaPath = mediaPathFor(context, String(file.id));
-  return { exportedAt: now, patient, records };
+  return { exportedAt: now, patient, records: linkFiles(context, records) };
 }

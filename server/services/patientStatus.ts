@@ -4,6 +4,7 @@ import type { PatientRow } from "../db/tables/practices";
 import { Refusal } from "../errors";
 import { ownPatient, type Context, type Therapist } from "./access";
 import { announce, announceToUsers } from "./announce";
+import { callOffAppointments, removeRequestsBy } from "./appointments";
 import { newInvite } from "./invites";
 import { removeMedia } from "./media";
 import { announcePatient, getPatient } from "./patients";
@@ -27,6 +28,7 @@ export async function archivePatient(context: Context<Therapist>, id: string) {
   const patient = await ownPatient(context, id);
   if (patient.status === "archived") return getPatient(context, id);
   await endPlansOf(context, id);
+  await callOffAppointments(context, patient);
   await clearNotificationsOf(context, patient);
   return changeStatus(context, patient, { status: "archived", ...noInvite });
 }
@@ -61,6 +63,7 @@ async function removeAccountTraces(context: Context<Therapist>, patient: Patient
     .where("createdAt", ">=", linkedAt)
     .execute();
   await db.deleteFrom("messages").where("patientId", "=", id).where("senderId", "=", userId).execute();
+  await removeRequestsBy(context, patient);
   const uploads = await db
     .selectFrom("media")
     .select("id")

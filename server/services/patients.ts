@@ -8,6 +8,7 @@ import { found, invalidFields, Refusal } from "../errors";
 import { existingRecord, ownPatient, type Context, type Therapist } from "./access";
 import { adherenceOf } from "./adherence";
 import { announce } from "./announce";
+import { appointmentOutlook } from "./appointmentOutlook";
 import { erasePatient, erasureTime, refuseErased } from "./erasure";
 import { newInvite } from "./invites";
 import { unreadCounts } from "./messages";
@@ -43,13 +44,13 @@ export async function listPatients(context: Context<Therapist>, patientId?: stri
   const summaries = await adherenceOf(context, rows);
   const unread = await unreadCounts(context, patientId);
   const waiting = await waitingVideoCounts(context, patientId);
+  const outlookOf = await appointmentOutlook(context, patientId);
   // Assigned, as spreading thousands of broad rows is several times slower.
   return rows.map((row, index) =>
     Object.assign(row, summaries[index] ?? emptySummary, {
       unreadMessages: unread.get(row.id) ?? 0,
       waitingVideos: waiting.get(row.id) ?? 0,
-      nextAppointmentAt: null,
-      hasAppointmentToday: false,
+      ...outlookOf(row.id),
       erasureAt: erasureTime(row.erasureAt),
     }),
   );

@@ -58,7 +58,9 @@ async function replaceLogo(context: Context<Account>, id: string, oldId: string 
   const logoMediaId = path && (await attachMedia(context, path, { mediaType: "image" })).id;
   if (logoMediaId === oldId) return;
   await context.db.updateTable("practices").set({ logoMediaId }).where("id", "=", id).execute();
-  if (oldId) await removeMedia(context, [oldId]);
+  if (!oldId) return;
+  const invoices = context.db.selectFrom("invoices").select("id").where("logoMediaId", "=", oldId);
+  if (!(await invoices.limit(1).executeTakeFirst())) await removeMedia(context, [oldId]);
 }
 
 export async function savePractice(context: Context<Account>, input: ParsedBody<"PUT /practice">) {

@@ -6,7 +6,7 @@ import type { MediaRow } from "../db/tables/practices";
 import { makePrivateFolder } from "../files";
 import type { MediaStore } from "../gateways/mediaStore";
 import { chunkFolder, fileKey } from "./media";
-import { cleanImage, cleanVideo } from "./mediaCheck";
+import { checkedPdf, cleanImage, cleanVideo } from "./mediaCheck";
 
 // Chunks wait in the store, so an upload begun on one server process can end on another.
 
@@ -42,6 +42,10 @@ export async function storeCheckedFile(platform: Platform, media: MediaRow) {
       const { bytes, contentType } = await cleanImage(received);
       await store.put(fileKey(media.id), bytes);
       return { contentType, size: bytes.length };
+    }
+    if (media.mediaType === "document") {
+      await store.put(fileKey(media.id), await checkedPdf(received));
+      return { contentType: "application/pdf" };
     }
     const video = await cleanVideo(received, cleaned);
     await store.putFile(fileKey(media.id), cleaned);

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { ParsedBody } from "@shared/api";
+import type { Role } from "@shared/api/accounts";
 import { isVideoTooLong, limits } from "@shared/limits";
 import type { MediaRow } from "../db/tables/practices";
 import { invalidFields, Refusal } from "../errors";
@@ -18,9 +19,15 @@ async function ownUpload(context: Context, id: string) {
 
 const offsetOf = (media: MediaRow) => ({ offset: media.received });
 
+function mediaTypeOf(contentType: string, role: Role) {
+  const [type, subtype] = contentType.toLowerCase().split("/");
+  if (subtype !== undefined && (type === "image" || type === "video")) return type;
+  if (type === "application" && subtype === "pdf" && role === "therapist") return "document";
+  throw new Refusal("unsupported_media");
+}
+
 async function checkLimits({ platform, db, caller }: Context, input: UploadInput) {
-  const mediaType = /^(image|video)\//i.exec(input.contentType)?.[1]?.toLowerCase();
-  if (mediaType !== "image" && mediaType !== "video") throw new Refusal("unsupported_media");
+  const mediaType = mediaTypeOf(input.contentType, caller.role);
   if (input.size > (mediaType === "video" ? limits.videoBytes : limits.imageBytes)) {
     throw new Refusal("file_too_large");
   }

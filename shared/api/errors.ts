@@ -49,6 +49,14 @@ export const errorCodes = {
   too_many_templates: [422, "The practice has reached its limit of templates"],
   log_closed: [422, "Only your own entries can be undone, a patient's only for today and yesterday"],
 
+  appointment_past: [422, "Choose a time in the future"],
+  too_many_requests: [422, "Too many appointment requests are waiting for an answer"],
+  too_late_to_cancel: [422, "An appointment can be cancelled only more than 24 hours ahead"],
+  invoice_not_draft: [422, "Only a draft can be changed, deleted or issued"],
+  invoice_empty: [422, "An invoice needs at least one line"],
+  not_billable: [422, "An appointment is not completed, or is on another invoice"],
+  number_used: [422, "The invoice number can only move forward"],
+
   video_too_long: [422, "Videos can be at most 60 seconds long"],
   file_too_large: [422, "Videos can be at most 100 MB, pictures at most 30 MB"],
   unsupported_media: [422, "The file is not a picture or video in a supported format"],

@@ -3,6 +3,7 @@ import { accountRoutes } from "./accounts";
 import { appointmentRoutes } from "./appointments";
 import { completionRoutes } from "./completions";
 import { exerciseRoutes } from "./exercises";
+import { invoiceRoutes } from "./invoices";
 import { mediaRoutes } from "./media";
 import { messageRoutes } from "./messages";
 import { notificationRoutes } from "./notifications";
@@ -10,6 +11,7 @@ import { patientImportRoutes } from "./patientImport";
 import { patientRoutes } from "./patients";
 import { planRoutes } from "./plans";
 import { practiceRoutes } from "./practice";
+import { privacyRoutes } from "./privacy";
 import { progressRoutes } from "./progress";
 import type { ParamNames } from "./route";
 import { systemRoutes } from "./system";
@@ -31,6 +33,8 @@ export const contract = {
   ...messageRoutes,
   ...videoRoutes,
   ...appointmentRoutes,
+  ...invoiceRoutes,
+  ...privacyRoutes,
   ...notificationRoutes,
 };
 

@@ -11,7 +11,7 @@ export const mediaRoutes = defineRoutes({
     access: "member",
     body: z.object({
       id: id.optional(),
-      contentType: requiredText(200),
+      contentType: requiredText(200).describe("A picture or video; from a therapist also an invoice's PDF"),
       size: z.int().min(1),
       durationSec: z.number().min(0).nullish(),
       planItemId: id.nullish(),
@@ -33,7 +33,7 @@ export const mediaRoutes = defineRoutes({
   "POST /media/uploads/:id/complete": {
     summary: "End an upload: the file is checked and its location data removed",
     access: "member",
-    response: z.object({ mediaPath: z.string(), mediaType: z.enum(["image", "video"]) }),
+    response: z.object({ mediaPath: z.string(), mediaType: z.enum(["image", "video", "document"]) }),
   },
   "GET /media/files/:id": {
     summary: "A private file, through the signed `mediaPath` of another answer; supports ranges",

@@ -5,6 +5,7 @@ import * as media from "./0003-media";
 import * as plans from "./0004-plans";
 import * as exercises from "./0005-exercises";
 import * as conversations from "./0006-conversations";
+import * as office from "./0007-office";
 import * as templates from "./0008-templates";
 
 /** Never edit one that has been released: add the next. */
@@ -15,5 +16,6 @@ export const migrations: Record<string, Migration> = {
   "0004-plans": plans,
   "0005-exercises": exercises,
   "0006-conversations": conversations,
+  "0007-office": office,
   "0008-templates": templates,
 };

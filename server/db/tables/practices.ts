@@ -46,7 +46,7 @@ export interface MediaRow {
   uploaderId: string | null;
   status: "uploading" | "ready" | "failed";
   failure: ErrorCode | null;
-  mediaType: "image" | "video";
+  mediaType: "image" | "video" | "document";
   contentType: string;
   /** As announced while uploading; as stored once ready. */
   size: number;
