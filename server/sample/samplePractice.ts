@@ -8,6 +8,7 @@ import { savePractice } from "../services/practice";
 import { identityOf, startSession } from "../services/sessions";
 import { conditions, familyNames, givenNames } from "./madeUpWords";
 import { seededRandom, type Random } from "./random";
+import { fillChats } from "./sampleChats";
 import { fillCourse } from "./samplePlans";
 
 export interface SampleSize {
@@ -128,6 +129,7 @@ export async function fillSamplePractice(platform: Platform, size: SampleSize) {
       const patient = await addPatient(context, index, size, passwordHash, random);
       if (patient) joined.push(patient);
     }
+    await fillChats(context, joined);
     await context.db.deleteFrom("notifications").execute();
     return {
       therapistEmail,
