@@ -11,7 +11,7 @@ async function patientWithExercise(server) {
 
 const press = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
-test("checks 7 and 8: a 30 s video recorded offline awaits review once online, and its feedback reaches the patient", async ({
+test("check 7 and check 8: a 30 s video recorded offline awaits review once online, and its feedback reaches the patient", async ({
   server,
   openAs,
 }) => {
@@ -69,5 +69,7 @@ test("a refused camera is explained, a picked video is sent, and one that cannot
   const [{ id }] = await therapist.call("GET /videos");
   const desk = await openAs(therapist, `/app/videos/${id}`);
   await expect(desk.getByText(/This device cannot play this video/)).toBeVisible();
-  await expect(desk.getByRole("button", { name: "Get the file" })).toBeVisible();
+  const download = desk.waitForEvent("download");
+  await press(desk, "Get the file");
+  expect((await download).suggestedFilename()).toBe("video.webm");
 });

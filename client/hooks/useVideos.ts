@@ -1,3 +1,5 @@
+import { useMemo } from "react";
+
 import { patchById, upsertById } from "@/lib/lists";
 import { uploadedPath } from "@/lib/mediaPaths";
 import { submitWrite, type WriteTo } from "@/lib/outbox";
@@ -56,8 +58,12 @@ const videoQuery = defineQuery("GET /videos/:id", {
 });
 
 /** Newest first. A patient gets their own, with those that still wait for upload. */
-export const useVideos = (filter: { patientId?: string; status?: VideoSubmission["status"] } = {}) =>
-  useApiQuery(videosQuery, { query: filter });
+export function useVideos(filter: { patientId?: string; status?: VideoSubmission["status"] } = {}) {
+  const { data: all, error, isUnknown, refetch } = useApiQuery(videosQuery, { query: filter });
+  // An upload that is unfinished on another device, or was discarded, has nothing to show.
+  const data = useMemo(() => all?.filter(({ storagePath }) => storagePath), [all]);
+  return { data, error, isUnknown, refetch };
+}
 
 /** The therapist's videos awaiting review, newest first. */
 export function useWaitingVideos() {

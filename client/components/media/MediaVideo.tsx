@@ -2,14 +2,14 @@ import { useEvent } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { Stack } from "@/components/Stack";
 import { radius } from "@/constants/theme";
 import { useIsOnline } from "@/lib/connectivity";
-import { showsNoPicture } from "@/lib/device/videoPicture";
+import { downloadVideo, showsNoPicture } from "@/lib/device/playback";
 import { renewSignature, useMediaUri } from "@/lib/media";
 import { unsignedPath } from "@/lib/mediaPaths";
 
@@ -68,7 +68,7 @@ function Player({
                 variant="secondary"
                 icon="download"
                 label={t("media.getFile")}
-                onPress={() => void Linking.openURL(uri)}
+                onPress={() => downloadVideo(uri)}
               />
             )}
           </Stack>

@@ -60,6 +60,7 @@ function mockDevice(device, run) {
     },
     "@/lib/device/network": { watchNetwork() {}, onForeground() {} },
     "@/lib/device/keptMedia": { keptMedia: { clear() {} } },
+    "@/lib/device/reminders": { reminders: new Proxy({}, { get: () => async () => {} }) },
     "@/lib/device/tokenVault": {
       tokenVault: alive({ read: () => device.refreshToken, write: (token) => (device.refreshToken = token) }),
     },

@@ -76,6 +76,7 @@ test.each([429, 500, 503])("a %i is tried again until it passes", async (status)
 test("a write that always meets a server error holds up no other", async () => {
   const { app, server, patient, patientNames } = await setUp();
   server.faults.add({ match: /^PATCH/, status: 500, times: Infinity });
+  server.faults.add({ match: /^GET/, delay: 100, times: Infinity });
   await rename(app, patient.id, "Never");
   await addPatient(app, "Søren");
   await eventually(async () => expect(await patientNames()).toEqual(["Erika Beispiel", "Søren"]));

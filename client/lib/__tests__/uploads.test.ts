@@ -23,7 +23,7 @@ test("a logo cut off at random points, with the app restarted too, arrives whole
   expect(app.unsent().map(({ route }) => route)).toEqual(["POST /media/uploads", "PUT /practice"]);
 
   let running = app;
-  const cuts = fc.sample(fc.integer({ min: 0.2 * MiB, max: 1.4 * MiB }), { seed: 7, numRuns: 4 });
+  const cuts = fc.sample(fc.integer({ min: 200_000, max: 1_400_000 }), { seed: 7, numRuns: 4 });
   for (const bytes of [1.2 * MiB, ...cuts]) {
     line.bytesLeft = Math.round(bytes);
     const broken = new Promise((resolve) => (line.onBreak = () => resolve(line.down())));

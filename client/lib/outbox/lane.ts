@@ -27,13 +27,13 @@ export function createLane({ name, carries, isOpen, send, refusalsAllowed = 1, a
     if (!currentUserId() || !isOpen()) return undefined;
     const writes = allWrites();
     const blockers = blockersOf(writes);
-    return writes.find(
+    const ready = writes.filter(
       (write) =>
-        write.state === "waiting" &&
-        carries(write) &&
-        !blockers.has(write.id) &&
-        !rests.get(write.id)?.resting,
+        write.state === "waiting" && carries(write) && !blockers.has(write.id) && !rests.get(write.id)?.resting,
     );
+    // The least tried goes first, or one that always fails would close the lane before each of the others.
+    const triesOf = ({ id }: Write) => rests.get(id)?.tries ?? 0;
+    return ready.sort((a, b) => triesOf(a) - triesOf(b))[0];
   }
 
   function rest(id: string) {

@@ -7,7 +7,7 @@ export default {
   seconds: "{{count}} s",
   status: {
     uploading: "Wird hochgeladen",
-    awaiting_review: "Wartet auf Rückmeldung",
+    awaiting_review: "Unbewertet",
     reviewed: "Bewertet",
     failed: "Fehlgeschlagen",
   },
