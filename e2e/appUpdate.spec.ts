@@ -20,12 +20,17 @@ async function release(version) {
   return express.static(folder);
 }
 
-test("an open tab keeps its own version's screens after an update, and the next load gets the new one", async ({ page }) => {
+test("an open tab keeps its own version's screens after an update, and the next load gets the new one", async ({
+  page,
+}) => {
   let files = await release(1);
-  const server = express().use("/app", (...call) => files(...call)).listen(0, "127.0.0.1");
+  const server = express()
+    .use("/app", (...call) => files(...call))
+    .listen(0, "127.0.0.1");
   await once(server, "listening");
   const address = `http://127.0.0.1:${server.address().port}/app/`;
-  const load = (version) => page.evaluate((name) => fetch(name).then((answer) => answer.text()), chunkOf(version));
+  const load = (version) =>
+    page.evaluate((name) => fetch(name).then((answer) => answer.text()), chunkOf(version));
   await page.goto(address);
   await expect.poll(() => page.evaluate(() => Boolean(navigator.serviceWorker.controller))).toBe(true);
 

@@ -13,7 +13,10 @@ async function pair(server) {
   return { therapist, patient: await server.newPatient(therapist) };
 }
 
-test("check 12: a message sent in airplane mode shows pending, then sent once online", async ({ server, openAs }) => {
+test("check 12: a message sent in airplane mode shows pending, then sent once online", async ({
+  server,
+  openAs,
+}) => {
   const { therapist, patient } = await pair(server);
   const phone = await openAs(patient, "/app/chat");
   const desk = await openAs(therapist, "/app/chats", wide);
@@ -36,7 +39,10 @@ test("check 12: a message sent in airplane mode shows pending, then sent once on
   expect(await patient.call("GET /messages")).toHaveLength(2);
 });
 
-test("a picture arrives, and a file that is none fails with Retry and Discard", async ({ server, openAs }) => {
+test("a picture arrives, and a file that is none fails with Retry and Discard", async ({
+  server,
+  openAs,
+}) => {
   const { therapist, patient } = await pair(server);
   const phone = await openAs(patient, "/app/chat");
   const desk = await openAs(therapist, `/app/chats/${patient.id}`, wide);
@@ -50,7 +56,10 @@ test("a picture arrives, and a file that is none fails with Retry and Discard", 
 
   await sendPicture(await photoWithLocation());
   for (const page of [desk, phone]) {
-    await expect(page.getByRole("button", { name: "Enlarge picture" }).locator("img")).toHaveJSProperty("naturalWidth", 40);
+    await expect(page.getByRole("button", { name: "Enlarge picture" }).locator("img")).toHaveJSProperty(
+      "naturalWidth",
+      40,
+    );
   }
 
   await sendPicture(Buffer.from("not a picture"));
@@ -59,7 +68,12 @@ test("a picture arrives, and a file that is none fails with Retry and Discard", 
   await say(phone, "Did it arrive?");
   await expect(bubble(desk, "Did it arrive?")).toBeVisible();
   await phone.getByRole("button", { name: "Discard" }).click();
-  await phone.getByRole("dialog").or(phone.getByRole("alertdialog")).getByRole("button", { name: "Discard" }).last().click();
+  await phone
+    .getByRole("dialog")
+    .or(phone.getByRole("alertdialog"))
+    .getByRole("button", { name: "Discard" })
+    .last()
+    .click();
   await expect(phone.getByText(/not sent/i)).toHaveCount(0);
 });
 
@@ -94,5 +108,8 @@ test("two tabs that write offline lose nothing of each other's", async ({ server
   await second.close();
   await first.context().setOffline(false);
   await expect(bubble(first, "From the second")).toContainText("Sent");
-  expect(await patient.call("GET /messages")).toMatchObject([{ text: "From the first" }, { text: "From the second" }]);
+  expect(await patient.call("GET /messages")).toMatchObject([
+    { text: "From the first" },
+    { text: "From the second" },
+  ]);
 });

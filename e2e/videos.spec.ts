@@ -57,12 +57,16 @@ test("a refused camera is explained, a picked video is sent, and one that cannot
   const refuseCamera = () => {
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException("", "NotAllowedError"));
   };
-  const phone = await openAs(patient, `/app/record/${item.id}`, { before: (page) => page.addInitScript(refuseCamera) });
+  const phone = await openAs(patient, `/app/record/${item.id}`, {
+    before: (page) => page.addInitScript(refuseCamera),
+  });
   await press(phone, "Record a video");
   await expect(phone.getByText("Camera and microphone are not allowed")).toBeVisible();
   const chooser = phone.waitForEvent("filechooser");
   await press(phone, "Choose a video");
-  await (await chooser).setFiles({ name: "squat.mp4", mimeType: "video/mp4", buffer: (await videoWithLocation()).file });
+  await (
+    await chooser
+  ).setFiles({ name: "squat.mp4", mimeType: "video/mp4", buffer: (await videoWithLocation()).file });
   await press(phone, "Send video");
   await expect(phone.getByText("Your video has arrived")).toBeVisible();
 

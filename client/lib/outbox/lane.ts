@@ -29,7 +29,10 @@ export function createLane({ name, carries, isOpen, send, refusalsAllowed = 1, a
     const blockers = blockersOf(writes);
     const ready = writes.filter(
       (write) =>
-        write.state === "waiting" && carries(write) && !blockers.has(write.id) && !rests.get(write.id)?.resting,
+        write.state === "waiting" &&
+        carries(write) &&
+        !blockers.has(write.id) &&
+        !rests.get(write.id)?.resting,
     );
     // The least tried goes first, or one that always fails would close the lane before each of the others.
     const triesOf = ({ id }: Write) => rests.get(id)?.tries ?? 0;
