@@ -76,11 +76,15 @@ test.each([429, 500, 503])("a %i is tried again until it passes", async (status)
 test("a write that always meets a server error holds up no other", async () => {
   const { app, server, patient, patientNames } = await setUp();
   server.faults.add({ match: /^PATCH/, status: 500, times: Infinity });
-  server.faults.add({ match: /^GET/, delay: 100, times: Infinity });
-  await rename(app, patient.id, "Never");
+  server.faults.add({ match: /^GET \/health/, delay: 100, times: Infinity });
+  await rename(app, patient.id, "Late");
   await addPatient(app, "Søren");
   await eventually(async () => expect(await patientNames()).toEqual(["Erika Beispiel", "Søren"]));
   expect(app.unsent()).toContainEqual(expect.objectContaining({ recordId: patient.id, state: "waiting" }));
+
+  server.faults.clear();
+  await drained(app);
+  expect(await patientNames()).toEqual(["Late", "Søren"]);
 });
 
 test("a refused write fails visibly, blocks only what depends on it, and can be retried", async () => {
