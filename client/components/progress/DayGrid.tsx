@@ -42,7 +42,10 @@ export function DayGrid({ record }: { record: PatientRecord }) {
 
   const lastDate = addDays(today, -7 * weeksBack);
   const firstDate = addDays(lastDate, -6);
-  const rows = useMemo(() => gridOf(ledger, logs, lastDate), [ledger, logs, lastDate]);
+  const rows = useMemo(
+    () => gridOf(ledger, logs, addDays(today, -7 * weeksBack)),
+    [ledger, logs, today, weeksBack],
+  );
   const hasEarlier = [...ledger.values()].some(({ firstDay }) => firstDay < firstDate);
   const openRow = rows.find((row) => row.item.itemId === opened?.itemId);
   const openCell = openRow?.cells.find((cell) => cell.date === opened?.date);
