@@ -50,7 +50,7 @@ export default function TemplateEditorScreen({ route, navigation }: ScreenProps<
     <Builder
       {...{ title, draft, saving }}
       facts={[draft.isDirty && t("plans.editor.autosaved")]}
-      fields={<NameField draft={draft} error={saving.problems.name} />}
+      fields={<NameField name={content.name} edit={draft.edit} error={saving.problems.name} />}
       menu={() => [
         { label: t("plans.actions.discard"), icon: "trash-2", danger: true, onPress: () => void discard() },
       ]}

@@ -1,19 +1,26 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { TextField } from "@/components/TextField";
 import type { OpenDraft } from "@/hooks/usePlanDrafts";
 import { planLimits } from "@shared/plans/vocabulary";
 
-export function NameField({ draft, error }: { draft: OpenDraft; error?: string }) {
+interface NameFieldProps {
+  name: string;
+  edit: OpenDraft["edit"];
+  error?: string;
+}
+
+export const NameField = memo(function NameField({ name, edit, error }: NameFieldProps) {
   const { t } = useTranslation();
   return (
     <TextField
       label={t("plans.fields.name")}
       maxLength={planLimits.nameLength}
-      selectTextOnFocus={!draft.saved}
+      selectTextOnFocus
       error={error}
-      value={draft.content.name}
-      onChangeText={(name) => draft.edit((content) => ({ ...content, name }))}
+      value={name}
+      onChangeText={(typed) => edit((content) => ({ ...content, name: typed }))}
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -13,18 +14,24 @@ import type { PlanContent } from "@shared/plans/content";
 
 const usualWeeks = [2, 4, 6, 12];
 
-interface PlanDatesProps {
-  draft: OpenDraft;
+interface PlanDatesProps extends Pick<PlanContent, "startDate" | "endDate"> {
+  edit: OpenDraft["edit"];
   problems: Record<string, string>;
   canMoveStart: boolean;
   today: string;
 }
 
-export function PlanDates({ draft, problems, canMoveStart, today }: PlanDatesProps) {
+export const PlanDates = memo(function PlanDates({
+  startDate,
+  endDate,
+  edit,
+  problems,
+  canMoveStart,
+  today,
+}: PlanDatesProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { startDate, endDate } = draft.content;
-  const set = (dates: Partial<PlanContent>) => draft.edit((content) => ({ ...content, ...dates }));
+  const set = (dates: Partial<PlanContent>) => edit((content) => ({ ...content, ...dates }));
   // A browser reports a date while its year is still being typed.
   const from = startDate >= "2000" ? startDate : today;
   const endsAtOnce = !canMoveStart && endDate !== null && endDate < today;
@@ -78,7 +85,7 @@ export function PlanDates({ draft, problems, canMoveStart, today }: PlanDatesPro
       </ChipRow>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dates: { flexDirection: "row", flexWrap: "wrap", gap: space.md },

@@ -101,9 +101,11 @@ export function PlanEditing({
       {overlapped && !saving.isSaving && (
         <Notice message={t("plans.editor.replaces", { name: overlapped.name })} />
       )}
-      <NameField draft={draft} error={saving.problems.name} />
+      <NameField name={content.name} edit={draft.edit} error={saving.problems.name} />
       <PlanDates
-        draft={draft}
+        startDate={content.startDate}
+        endDate={content.endDate}
+        edit={draft.edit}
         problems={saving.problems}
         today={today}
         canMoveStart={!plan || canMoveStart(plan, today, logs ?? [])}

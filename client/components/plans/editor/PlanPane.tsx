@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type ReactNode } from "react";
+import { createContext, useCallback, useContext, useRef, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { space } from "@/constants/theme";
@@ -12,6 +12,14 @@ import { RowList } from "./RowList";
 const PLACING_MS = 200;
 // Below this width the rows reach into the gutter, to keep their three steppers on one line.
 const STEPPERS_FIT_FROM = 380;
+
+// A context, since the sortable list draws every row again when `renderRow` changes.
+const ShownRow = createContext<string | undefined>(undefined);
+
+function MarkableRow(props: EditorRowProps) {
+  const isShown = useContext(ShownRow) === props.row.id;
+  return <EditorRow {...props} onReveal={isShown ? props.onReveal : undefined} />;
+}
 
 interface PlanPaneProps extends Pick<EditorRowProps, "actions" | "onOpen"> {
   rows: PlanRow[];
@@ -44,13 +52,13 @@ export function PlanPane({ rows, shownRowId, actions, onOpen, above, below }: Pl
 
   const renderRow = useCallback(
     (row: PlanRow, Handle: EditorRowProps["Handle"]) => (
-      <EditorRow
+      <MarkableRow
         {...{ row, actions, onOpen, Handle }}
         exercise={byId.get(row.exerciseId)}
-        onReveal={row.id === shownRowId ? reveal : undefined}
+        onReveal={reveal}
       />
     ),
-    [byId, actions, onOpen, shownRowId, reveal],
+    [byId, actions, onOpen, reveal],
   );
 
   return (
@@ -64,7 +72,9 @@ export function PlanPane({ rows, shownRowId, actions, onOpen, above, below }: Pl
         {above}
         {rows.length > 0 && (
           <View style={isNarrow && styles.intoGutter}>
-            <RowList rows={rows} renderRow={renderRow} onMove={actions.moveTo} scrollView={scrollView} />
+            <ShownRow value={shownRowId}>
+              <RowList rows={rows} renderRow={renderRow} onMove={actions.moveTo} scrollView={scrollView} />
+            </ShownRow>
           </View>
         )}
         {below}

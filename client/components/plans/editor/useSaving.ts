@@ -7,6 +7,8 @@ import { errorText } from "@/lib/errorText";
 import { i18n } from "@/lib/i18n";
 import { toast } from "@/lib/overlays";
 
+const noProblems: Record<string, string> = {};
+
 interface Attempt {
   /** The input's rules, applied to the content. */
   checked: z.ZodSafeParseResult<unknown>;
@@ -51,7 +53,7 @@ export function useSaving(id: string, draft: OpenDraft, refetch: () => Promise<u
     hasConflict,
     isComparing: isComparing && hasConflict,
     setComparing,
-    problems: refused?.content === draft.content ? refused.problems : {},
+    problems: refused?.content === draft.content ? refused.problems : noProblems,
   };
 }
 
