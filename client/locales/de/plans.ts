@@ -59,7 +59,7 @@ export default {
   },
   editor: {
     title: "Plan bearbeiten",
-    autosaved: "Auf dem Gerät gesichert",
+    autosaved: "Lokal gesichert",
     review_one: "Weiter mit {{count}} Übung",
     review_other: "Weiter mit {{count}} Übungen",
     chosen: "Gewählte Übungen",
@@ -80,7 +80,7 @@ export default {
     swapped: "Getauscht gegen {{title}}",
     full: "Ein Plan enthält höchstens {{limit}} Übungen.",
     checkFields: "Prüfen Sie die markierten Felder.",
-    saveDraft: "Als Entwurf",
+    saveDraft: "Entwurf",
     activate: "Aktivieren",
     saveChanges: "Änderungen speichern",
   },

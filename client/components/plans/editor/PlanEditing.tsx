@@ -132,7 +132,7 @@ export function PlanEditing({
             disabled={saving.isSaving}
             onPress={() => void save("draft")}
           />
-          <Button {...main} icon="check" label={t("plans.editor.activate")} />
+          <Button {...main} label={t("plans.editor.activate")} />
         </>
       )}
       {buttonsFor === "active" && (
