@@ -20,7 +20,7 @@ function operationOf(path: string, route: Route): ZodOpenApiOperationObject {
     summary: route.summary,
     description: `Access: ${route.access}`,
     security: route.access === "public" ? [] : [{ bearer: [] }],
-    requestParams: { path: z.object(Object.fromEntries(params)), query: route.query },
+    requestParams: { path: z.object(Object.fromEntries(params)), ...(route.query && { query: route.query }) },
     requestBody: body && { content: body },
     responses: {
       [route.creates ? 201 : answer ? 200 : 204]: { description: "Success", content: answer },

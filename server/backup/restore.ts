@@ -9,6 +9,7 @@ import { OperatorError } from "../errors";
 import { makePrivateFolder } from "../files";
 import { fileStore } from "../gateways/mediaStore";
 import { removeOrphanedFiles } from "../jobs/cleanUp";
+import { disableUser, eraseUser } from "../services/accountErasure";
 import { erasePatient } from "../services/erasure";
 import { readLedger, recordInLedger, type LedgerEntry } from "../services/ledger";
 import { workFolder } from "../services/uploadFiles";
@@ -43,6 +44,10 @@ function replay(context: SystemContext, entry: LedgerEntry) {
   switch (entry.kind) {
     case "erased-patient":
       return erasePatient(context, entry.id);
+    case "erased-user":
+      return eraseUser(context, entry.id);
+    case "deletion-request":
+      return disableUser(context, entry.id, entry.requestedAt);
     case "invoice-number":
       return raiseInvoiceCounter(context, entry.id, entry.year, entry.nextNumber);
   }

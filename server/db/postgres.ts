@@ -79,7 +79,12 @@ export async function openPostgres(connectionString: string): Promise<Database> 
       }),
     async joinProcesses(io) {
       const { createAdapter } = await import("@socket.io/postgres-adapter");
-      io.adapter(createAdapter(pool));
+      // The adapter never gives back a connection that it has lost, which would drain the pool in time.
+      async function connect() {
+        const client = await pool.connect();
+        return client.once("end", () => client.release(true));
+      }
+      io.adapter(createAdapter({ connect, query: pool.query.bind(pool) } as pg.Pool));
     },
     close: () => db.destroy(),
   };

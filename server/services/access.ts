@@ -9,6 +9,7 @@ import {
   type SystemContext,
 } from "../context";
 import type { Db } from "../db/database";
+import { lookupBy } from "../db/lookup";
 import type { Tables } from "../db/tables";
 import { found, Refusal } from "../errors";
 
@@ -63,9 +64,10 @@ const demands: Record<Exclude<Access, "public">, { role?: Role; ready?: true }> 
   member: { ready: true },
 };
 
-function accountQuery(db: Db) {
-  return db
-    .selectFrom("users")
+const accountOfSession = lookupBy((db, sessionId) =>
+  db
+    .selectFrom("sessions")
+    .innerJoin("users", "users.id", "sessions.userId")
     .leftJoin("patients", "patients.userId", "users.id")
     .leftJoin("practices as owned", "owned.ownerId", "users.id")
     .leftJoin("practices", (join) =>
@@ -82,10 +84,11 @@ function accountQuery(db: Db) {
       "practices.timeZone as practiceTimeZone",
       "practices.closedAt",
     ])
-    .where("users.deletionRequestedAt", "is", null);
-}
+    .where("sessions.id", "=", sessionId)
+    .where("users.deletionRequestedAt", "is", null),
+);
 
-type AccountRow = NonNullable<Awaited<ReturnType<ReturnType<typeof accountQuery>["executeTakeFirst"]>>>;
+type AccountRow = NonNullable<Awaited<ReturnType<typeof accountOfSession>>>;
 
 function stateOf(row: AccountRow): AccountState {
   if (!row.practiceId) return row.role === "therapist" ? "no_practice" : "not_linked";
@@ -94,10 +97,7 @@ function stateOf(row: AccountRow): AccountState {
 }
 
 export async function loadAccount(db: Db, sessionId: string): Promise<Account> {
-  const row = await accountQuery(db)
-    .innerJoin("sessions", "sessions.userId", "users.id")
-    .where("sessions.id", "=", sessionId)
-    .executeTakeFirst();
+  const row = await accountOfSession(db, sessionId);
   if (!row) throw new Refusal("unauthorized");
   return {
     sessionId,

@@ -3,6 +3,7 @@ import { isFromWrongClock, isOpenToPatient } from "@shared/adherence/logs";
 import type { ParsedBody, QueryRouteKey } from "@shared/api";
 import type { Completion } from "@shared/api/completions";
 import { earlierOf, localDateAt } from "@shared/dates";
+import { lookupBy } from "../db/lookup";
 import type { CompletionRow } from "../db/tables/plans";
 import { found, Refusal } from "../errors";
 import { ownPatient, ownRecord, type Context } from "./access";
@@ -18,27 +19,28 @@ function announceLog(context: Context, { patientId, comment }: CompletionRow, us
   announce(context, routes, { id: patientId, userId });
 }
 
+const itemToLog = lookupBy((db, planItemId) =>
+  db
+    .selectFrom("plan_items")
+    .innerJoin("plans", "plans.id", "plan_items.planId")
+    .innerJoin("patients", "patients.id", "plans.patientId")
+    .leftJoin("patient_syncs", "patient_syncs.patientId", "patients.id")
+    .select([
+      "planId",
+      "plans.practiceId",
+      "plans.patientId",
+      "countsUntil",
+      "userId",
+      "timeZone",
+      "syncedAt",
+    ])
+    .where("plan_items.id", "=", planItemId),
+);
+
 /** The busiest route: as a rule, one read and one insert. */
 export async function addCompletion(context: Context, input: ParsedBody<"POST /completions">) {
   const { db, caller, now } = context;
-  const item = found(
-    await db
-      .selectFrom("plan_items")
-      .innerJoin("plans", "plans.id", "plan_items.planId")
-      .innerJoin("patients", "patients.id", "plans.patientId")
-      .leftJoin("patient_syncs", "patient_syncs.patientId", "patients.id")
-      .select([
-        "planId",
-        "plans.practiceId",
-        "plans.patientId",
-        "countsUntil",
-        "userId",
-        "timeZone",
-        "syncedAt",
-      ])
-      .where("plan_items.id", "=", input.planItemId)
-      .executeTakeFirst(),
-  );
+  const item = found(await itemToLog(db, input.planItemId));
   const { practiceId, patientId, countsUntil } = item;
   const isOwn =
     practiceId === caller.practiceId &&
