@@ -14,6 +14,6 @@ export function lookupBy<Row>(build: (db: Db, key: string) => Compilable<Row>) {
     const query = byDialect.get(dialect) ?? build(db, KEY).compile();
     byDialect.set(dialect, query);
     const parameters = query.parameters.map((parameter) => (parameter === KEY ? key : parameter));
-    return (await db.executeQuery({ ...query, parameters })).rows[0];
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows[0];
   };
 }
