@@ -1,6 +1,9 @@
+// Expo compiles only this file; this lets it import other TypeScript.
+import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
 
 import { version } from "./package.json";
+import { sentryIsOutsideEu } from "./shared/sentryRegion";
 
 const permissionTexts = {
   en: {
@@ -19,6 +22,11 @@ const cameraPermission = permissionTexts.en.NSCameraUsageDescription;
 const microphonePermission = permissionTexts.en.NSMicrophoneUsageDescription;
 const photosPermission = permissionTexts.en.NSPhotoLibraryUsageDescription;
 const applicationId = process.env.APP_ID ?? "app.physiopractice";
+const { SERVER_URL: serverUrl, APP_SENTRY_DSN: sentryDsn } = process.env;
+
+if (sentryDsn && sentryIsOutsideEu(sentryDsn)) {
+  throw new Error("APP_SENTRY_DSN must be in Sentry's EU region (de.sentry.io) or self-hosted.");
+}
 
 const config: ExpoConfig = {
   name: "Physio Practice",
@@ -45,6 +53,7 @@ const config: ExpoConfig = {
       backgroundColor: "#D97706",
     },
   },
+  extra: { serverUrl, sentryDsn },
   web: { output: "single" },
   experiments: { baseUrl: "/app" },
   plugins: [

@@ -1,6 +1,7 @@
 import { isIP } from "node:net";
 import path from "node:path";
 import { z } from "zod";
+import { sentryIsOutsideEu } from "@shared/sentryRegion";
 import { OperatorError } from "./errors";
 import { packageRoot } from "./paths";
 
@@ -46,11 +47,6 @@ function databaseLacksTls(databaseUrl: string) {
   const host = searchParams.getAll("host").at(-1) ?? decodeURIComponent(hostname);
   const isLocal = host.startsWith("/") || isLoopback(host);
   return !isLocal && searchParams.getAll("sslmode").at(-1) !== "verify-full";
-}
-
-function sentryIsOutsideEu(dsn: string) {
-  const { hostname } = new URL(dsn);
-  return /(^|\.)(get)?sentry\.(io|com)$/.test(hostname) && !hostname.endsWith(".de.sentry.io");
 }
 
 function problemsOf(given: Settings) {

@@ -1,16 +1,30 @@
+import type { Locale, LocaleWidth, Month } from "date-fns";
+import { de } from "date-fns/locale/de";
+import { enGB } from "date-fns/locale/en-GB";
+import { isValid } from "date-fns/isValid";
+import { parseISO } from "date-fns/parseISO";
 import { daysBetween, wallTimeAt, weekdayOf, type CalendarDate, type Moment, type Weekday } from "./dates";
 import type { Language } from "./languages";
 
-// Own tables rather than Intl: a list formats thousands of dates, and each engine abbreviates differently.
+// Tables rather than Intl: a list formats thousands of dates, and each engine abbreviates differently.
+function namesIn({ localize }: Locale, shortWeekday: LocaleWidth) {
+  const context = "formatting";
+  const weekdays = (width: LocaleWidth) =>
+    ([1, 2, 3, 4, 5, 6, 0] as const).map((day) => localize.day(day, { width, context }));
+  const months = (width: LocaleWidth) =>
+    Array.from({ length: 12 }, (_, month) => localize.month(month as Month, { width, context }));
+  return {
+    weekdays: weekdays("wide"),
+    shortWeekdays: weekdays(shortWeekday),
+    months: months("wide"),
+    shortMonths: months("abbreviated"),
+  };
+}
+
 const words = {
   en: {
     locale: "en-GB",
-    weekdays: ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"],
-    shortWeekdays: ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"],
-    months: "January February March April May June July August September October November December".split(
-      " ",
-    ),
-    shortMonths: "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" "),
+    ...namesIn(enGB, "abbreviated"),
     afterDay: "",
     separator: "/",
     nearDays: ["yesterday", "today", "tomorrow"],
@@ -19,10 +33,7 @@ const words = {
   },
   de: {
     locale: "de-DE",
-    weekdays: ["Montag", "Dienstag", "Mittwoch", "Donnerstag", "Freitag", "Samstag", "Sonntag"],
-    shortWeekdays: ["Mo", "Di", "Mi", "Do", "Fr", "Sa", "So"],
-    months: "Januar Februar März April Mai Juni Juli August September Oktober November Dezember".split(" "),
-    shortMonths: "Jan. Feb. März Apr. Mai Juni Juli Aug. Sept. Okt. Nov. Dez.".split(" "),
+    ...namesIn(de, "short"),
     afterDay: ".",
     separator: ".",
     nearDays: ["gestern", "heute", "morgen"],
@@ -118,7 +129,5 @@ export function parseTypedDate(text: string): CalendarDate | null {
       .reverse()
       .map((part) => part.padStart(2, "0"))
       .join("-") ?? typed;
-  if (!/^\d{4}-\d\d-\d\d$/.test(iso)) return null;
-  const time = Date.parse(iso);
-  return !Number.isNaN(time) && new Date(time).toISOString().startsWith(iso) ? iso : null;
+  return /^\d{4}-\d\d-\d\d$/.test(iso) && isValid(parseISO(iso)) ? iso : null;
 }

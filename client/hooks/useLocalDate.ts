@@ -1,3 +1,4 @@
+import { lightFormat } from "date-fns/lightFormat";
 import { useCallback, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
@@ -8,8 +9,7 @@ const CHECK_EVERY_MS = 15_000;
 /** Without a zone, the date on this device's own calendar. */
 export function currentDateIn(timeZone?: string) {
   const now = new Date();
-  if (timeZone) return localDateAt(now, timeZone);
-  return new Date(now.getTime() - now.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
+  return timeZone ? localDateAt(now, timeZone) : lightFormat(now, "yyyy-MM-dd");
 }
 
 // Polled, because a timer set for midnight knows nothing of sleep, travel or a corrected clock.

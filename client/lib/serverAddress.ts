@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import axios from "axios";
+import Constants from "expo-constants";
 
 import { ApiError } from "./apiError";
 
@@ -22,7 +23,7 @@ function parseAddress(typed: string) {
 }
 
 export async function loadServerAddress() {
-  const known = (await AsyncStorage.getItem(storageKey)) ?? process.env.EXPO_PUBLIC_SERVER_URL ?? "";
+  const known = (await AsyncStorage.getItem(storageKey)) ?? Constants.expoConfig?.extra?.serverUrl ?? "";
   try {
     address = parseAddress(known);
   } catch {
