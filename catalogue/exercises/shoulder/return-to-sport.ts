@@ -70,7 +70,7 @@ export const returnToSport: Entry[] = [
     kind: "strength",
     position: "prone",
     level: "demanding",
-    equipment: ["weight", "table"],
+    equipment: ["weight"],
     oneSided: true,
     dose: { sets: 3, reps: 10, perWeek: 3 },
     easier: "side-lying-external-rotation",

@@ -1,3 +1,66 @@
 import type { Movements } from "../../figure/movement";
 
-export default {} satisfies Movements;
+export default {
+  "isometric-shoulder-external-rotation": {
+    start: "standing, r.arm bent, r.shoulder turn 12, r.hand fist",
+    props: "towelPad r.wrist right 5 size 4, wallRight r.wrist right 9",
+    show: "r.shoulderBack",
+    view: "0 14",
+    zoom: "upper",
+    arrows: "r.wrist push right",
+  },
+  "isometric-shoulder-internal-rotation": {
+    start: "standing, r.arm bent, r.shoulder turn 20, r.hand flat",
+    props: "door r.wrist left 7 ahead 1",
+    show: "r.shoulder",
+    view: "140 25",
+    zoom: "upper",
+    arrows: "r.wrist push left",
+  },
+  "isometric-shoulder-flexion": {
+    start: "standing, r.arm bent, r.hand fist",
+    props: "towelPad r.hand ahead 6 size 4, wall r.hand ahead 10",
+    show: "r.shoulderFront",
+    zoom: "upper",
+    arrows: "r.hand push ahead",
+  },
+  "isometric-shoulder-abduction": {
+    start: "standing, r.arm bent, r.shoulder out 14 turn -10, r.hand fist",
+    props: "towelPad r.elbow right 6 size 4, wallRight r.elbow right 10",
+    show: "r.shoulder",
+    view: "0 10",
+    zoom: "upper",
+    arrows: "r.elbow push right",
+  },
+  "isometric-shoulder-extension": {
+    start: "standing, r.arm bent, r.shoulder -12, r.elbow 100, r.hand fist",
+    props: "towelPad r.elbow back 6 size 4, wallBehind r.elbow back 10",
+    show: "r.shoulderBack",
+    zoom: "upper",
+    arrows: "r.elbow push back",
+  },
+  "isometric-shoulder-adduction": {
+    start: "sitting, r.arm bent, r.shoulder out 24 turn -10",
+    props: "softPad r.elbow left 8 up 3 size 7",
+    show: "r.lats",
+    view: "10 10",
+    zoom: "upper",
+    arrows: "r.elbow push left",
+  },
+  "isometric-low-row": {
+    start: "standing, r.shoulder -16, r.elbow 0 turn -85, r.hand flat, thoracic -5",
+    props: "table r.hand back 13 size 84",
+    show: "r.blade",
+    view: "110 8",
+    arrows: "r.hand push back",
+  },
+  "external-rotation-walkout": {
+    start: "standing, r.arm bent, r.hand grip",
+    moves: ["step r.foot right 35", "step l.foot right 35"],
+    props: "band r.hand anchor left 62, wallLeft r.hand left 63",
+    show: "r.shoulderBack",
+    view: "0 12",
+    arrows: "pelvis",
+    play: "hold",
+  },
+} satisfies Movements;

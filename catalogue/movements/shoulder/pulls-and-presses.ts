@@ -1,3 +1,93 @@
 import type { Movements } from "../../figure/movement";
 
-export default {} satisfies Movements;
+export default {
+  "band-row": {
+    start: "standing, shoulder 48, elbow 5, hand grip, blade ahead 3",
+    moves: "shoulder -28, elbow 105, blade ahead -4",
+    props: "band r.hand anchor ahead 45 left 20 l.hand, wall r.hand ahead 46",
+    show: "blade, shoulderBack",
+    view: "105 8",
+    arrows: "r.elbow",
+  },
+  "band-pull-apart": {
+    start: "standing, shoulder 82 out 5, elbow 3 turn -85, hand grip",
+    moves: "shoulder 82 out 75, blade ahead -4",
+    props: "band hand",
+    show: "shoulderBack",
+    view: "15 22",
+  },
+  "band-shoulder-extension": {
+    start: "standing, shoulder 80, elbow 3 turn -60, hand grip",
+    moves: "shoulder -5",
+    props: "band r.hand anchor ahead 40 up 35 left 20 l.hand, wall r.hand ahead 41",
+    show: "lats, shoulderBack",
+  },
+  "band-lat-pulldown": {
+    start: "sitting, shoulder 135 out 15, elbow 5 turn -60, hand grip",
+    moves: "shoulder 5 out 25 turn 20, elbow 125",
+    props: "band r.hand anchor ahead 35 up 45 left 30 l.hand, wall r.hand ahead 36",
+    show: "lats",
+    view: "100 8",
+    arrows: "r.elbow",
+  },
+  "band-face-pull": {
+    start: "standing, shoulder 98 out 0 turn -50, elbow 5 turn -30, hand grip",
+    moves: "shoulder 90 out 82 turn -15, elbow 112, blade ahead -4",
+    props: "band r.hand anchor ahead 40 up 10 left 16 l.hand, wall r.hand ahead 41",
+    show: "shoulderBack, blade",
+    view: "125 12",
+    arrows: "r.hand",
+  },
+  "one-arm-dumbbell-row": {
+    start:
+      "standing, body 72, hip 108, knee 50, l.shoulder ~80, l.elbow 3, l.hand on chair, r.shoulder 72, r.elbow 3, r.hand grip",
+    moves: "r.shoulder -12, r.elbow 90, r.blade ahead -3",
+    props: "weight r.hand",
+    show: "r.lats, r.shoulderBack",
+    arrows: "r.elbow",
+  },
+  "band-shoulder-adduction": {
+    start: "standing, r.shoulder out 80, r.elbow 3, r.hand grip",
+    moves: "r.shoulder out 10",
+    props: "band r.hand anchor right 35 up 35, wallRight r.hand right 36",
+    show: "r.lats",
+    view: "front",
+  },
+  "dumbbell-lateral-raise": {
+    start: "standing, shoulder out 12, elbow 15, hand grip",
+    moves: "shoulder out 86",
+    props: "weight hand",
+    show: "shoulder",
+    view: "12 8",
+    play: "slow-back",
+  },
+  "dumbbell-front-raise": {
+    start: "standing, l.shoulder -4, r.hand grip",
+    moves: "r.shoulder 88",
+    props: "weight r.hand",
+    show: "r.shoulderFront",
+  },
+  "dumbbell-overhead-press": {
+    start: "standing, shoulder 35 out 30 turn 35, elbow 135 turn -30, hand grip",
+    moves: "shoulder 168 out 10 turn -30, elbow 5",
+    props: "weight hand",
+    show: "shoulder",
+    view: "25 6",
+  },
+  "band-chest-press": {
+    start: "standing, step l.foot ahead 35, shoulder -20 out 25, elbow 115 turn -60, hand grip",
+    moves: "shoulder 85 out 3, elbow 3",
+    props: "band r.hand anchor back 75 left 28 up 8 l.hand, wallBehind r.hand back 76",
+    show: "chest, triceps",
+    view: "78 8",
+    arrows: "r.hand push ahead",
+  },
+  "dumbbell-floor-press": {
+    start: "hook-lying, shoulder -6 out 50, elbow 95 turn -45, hand grip",
+    moves: "shoulder 88 out 3, elbow 3 turn -80",
+    props: "weight hand",
+    show: "chest, triceps",
+    view: "60 22",
+    arrows: "r.hand push up",
+  },
+} satisfies Movements;

@@ -1,3 +1,81 @@
 import type { Movements } from "../../figure/movement";
 
-export default {} satisfies Movements;
+export default {
+  "band-external-rotation-at-shoulder-height": {
+    start: "standing, r.shoulder 0 out 88 turn 0, r.elbow 90, r.hand grip, r.elbow turn -80",
+    moves: "r.shoulder turn 88",
+    props: "band r.hand anchor ahead 55 down 12, wall r.hand ahead 56",
+    show: "r.shoulderBack",
+    view: "120 10",
+  },
+  "band-internal-rotation-at-shoulder-height": {
+    start: "standing, l.shoulder -10, r.arm goalpost, r.elbow turn -80, r.hand grip",
+    moves: "r.shoulder turn 0",
+    props: "band r.hand anchor back 65 down 8, wallBehind r.hand back 66",
+    show: "r.shoulder",
+    view: "65 10",
+  },
+  "prone-external-rotation": {
+    start: "prone-bed, r.shoulder 0 out 88 turn 0, r.elbow 90 turn -80, r.hand grip",
+    moves: "r.shoulder turn 88",
+    props: "weight r.hand",
+    show: "r.shoulderBack",
+    view: "70 18",
+  },
+  "band-diagonal-lift": {
+    start: "standing, r.shoulder 22 out -25 turn -55, r.elbow 30, r.hand grip",
+    moves: ["r.shoulder 85 out -5 turn -30, r.elbow 35", "r.shoulder 155 out 38 turn 0, r.elbow 3"],
+    props: "band r.hand l.foot",
+    show: "r.shoulder",
+    view: "8 6",
+    arrows: "r.hand",
+  },
+  "overhead-carry": {
+    start: "standing, r.arm overhead, r.hand grip",
+    moves: ["step r.foot ahead 35", "step l.foot ahead 70", "step r.foot ahead 70"],
+    props: "weight r.hand",
+    show: "r.shoulder",
+    view: "70 8",
+    arrows: "pelvis",
+    play: "once",
+    still: 1,
+  },
+  "overhead-wall-dribble": {
+    start: "standing, r.shoulder 0 out 100 turn 95, r.elbow 80 turn -85, r.wrist -25, r.hand cup",
+    moves: "r.shoulder turn 66, r.wrist -30, quick",
+    props: "ball r.hand size 7, wall r.hand ahead 29",
+    show: "r.shoulder",
+    view: "110 8",
+    zoom: "upper",
+    arrows: "r.hand",
+  },
+  "side-lying-ball-drop-and-catch": {
+    start: "side-lying, r.arm bent, r.shoulder turn 40, r.hand cup",
+    moves: [
+      "r.hand spread, r.shoulder turn 32, quick",
+      "r.hand cup, r.shoulder turn -10, quick",
+      "r.shoulder turn -30",
+    ],
+    props: "ball r.hand size 4.5",
+    show: "r.shoulderBack",
+    view: "55 15",
+    arrows: "r.hand",
+    play: "cycle",
+    still: 1,
+  },
+  "plyometric-wall-push-up": {
+    start: "standing, body 22, shoulder ~30 out ~20, elbow 95, hand on wall",
+    moves: [
+      "elbow 5, hip 0, knee 0, quick",
+      "lift hand, body 2, hip 0, knee 0, shoulder 55, elbow 50, quick",
+    ],
+    show: "triceps",
+    arrows: "upperBack",
+  },
+  "pike-push-up": {
+    start: "plank, body ~52, hip 105, knee 0, shoulder ~160, elbow 0, ankle ~15, toes ~45",
+    moves: "elbow 80, knee 0, hip ~88, shoulder ~100 out ~15, wrist -82",
+    show: "shoulder, triceps",
+    arrows: "upperBack",
+  },
+} satisfies Movements;
