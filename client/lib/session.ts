@@ -77,6 +77,10 @@ export const endSession = (why: Departure) =>
     await applyEnd(why);
   });
 
+/** For a deleted account, whose session the server may have ended before its answer arrived. */
+export const eraseFromDevice = (userId: string) =>
+  inTurn(async () => void (await eachPart((part) => part.clear?.(userId, "erased"))));
+
 /** Opens the session that the device remembers, without asking the server. */
 export const resumeSession = () =>
   inTurn(async () => {

@@ -9,6 +9,7 @@ import { identityOf, startSession } from "../services/sessions";
 import { conditions, familyNames, givenNames } from "./madeUpWords";
 import { seededRandom, type Random } from "./random";
 import { fillChats } from "./sampleChats";
+import { fillOffice } from "./sampleOffice";
 import { fillCourse } from "./samplePlans";
 
 export interface SampleSize {
@@ -16,6 +17,8 @@ export interface SampleSize {
   patients: number;
   /** The first patient's history, which is the longest. */
   days: number;
+  /** How far the calendar and the invoices reach back, if not by `days`. */
+  officeDays?: number;
   /** About how many logs there are in all. */
   logs: number;
   password: string;
@@ -112,7 +115,7 @@ async function addPatient(
   return { id, userId, email, logs };
 }
 
-/** A made-up practice with a history. Records go through the real services; only logs are inserted in bulk. */
+/** A made-up practice with a history. Records go through the real services; only logs, appointments and invoices are inserted in bulk. */
 export async function fillSamplePractice(platform: Platform, size: SampleSize) {
   const random = seededRandom(size.seed);
   const passwordHash = await hashPassword(size.password);
@@ -130,6 +133,7 @@ export async function fillSamplePractice(platform: Platform, size: SampleSize) {
       if (patient) joined.push(patient);
     }
     await fillChats(context, joined);
+    await fillOffice(context, size.officeDays ?? size.days, random);
     await context.db.deleteFrom("notifications").execute();
     return {
       therapistEmail,

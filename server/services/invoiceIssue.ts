@@ -41,6 +41,18 @@ async function update(context: Context, invoice: InvoiceRow, change: Partial<Inv
   announceInvoice(context, invoice.patientId ? await ownPatient(context, invoice.patientId) : undefined);
 }
 
+export function snapshotOf(
+  { name, address, taxId, paymentDetails, taxExemptionNote }: InvoiceSnapshot["practice"],
+  patient: InvoiceSnapshot["patient"],
+  language?: Language,
+): InvoiceSnapshot {
+  return {
+    language: language ?? null,
+    practice: { name, address, taxId, paymentDetails, taxExemptionNote },
+    patient: { name: patient.name, address: patient.address },
+  };
+}
+
 /** The caller's write holds the practice, so numbers are handed out one at a time. */
 export async function issueInvoice(context: Context, id: string, language?: Language) {
   const { db, caller, now } = context;
@@ -50,12 +62,6 @@ export async function issueInvoice(context: Context, id: string, language?: Lang
   if ((await getInvoice(context, id)).lines.length === 0) throw new Refusal("invoice_empty");
 
   const practice = await getPractice(context, caller.practiceId);
-  const { name, address, taxId, paymentDetails, taxExemptionNote } = practice;
-  const snapshot: InvoiceSnapshot = {
-    language: language ?? null,
-    practice: { name, address, taxId, paymentDetails, taxExemptionNote },
-    patient: { name: patient.name, address: patient.address },
-  };
   const issueDate = todayOf(context);
   await setCounter(context, practice.nextInvoiceNumber + 1);
   await db
@@ -69,7 +75,7 @@ export async function issueInvoice(context: Context, id: string, language?: Lang
     number: invoiceNumber(practice.invoicePrefix, yearOf(context), practice.nextInvoiceNumber),
     issueDate,
     dueDate: dueDateAt(issueDate, invoice.dueDate),
-    snapshot: JSON.stringify(snapshot),
+    snapshot: JSON.stringify(snapshotOf(practice, patient, language)),
     logoMediaId: (await loadPractice(context, caller.practiceId)).logoMediaId,
     datedAt: now,
   });

@@ -15,6 +15,7 @@ import { Stepper } from "@/components/Stepper";
 import { SyncStatus } from "@/components/sync/SyncStatus";
 import { Text } from "@/components/Text";
 import { bookAppointment, changeAppointment } from "@/hooks/useAppointments";
+import { useFollowRecord } from "@/hooks/useFollowRecord";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { patientsQuery } from "@/hooks/usePatients";
 import { useSubmit } from "@/hooks/useSubmit";
@@ -49,17 +50,16 @@ export function AppointmentForm({ appointment, preset }: AppointmentFormProps) {
   const { format, today, timeZone } = usePracticeCalendar();
   const start = appointment?.start ?? preset?.start ?? "";
   const { durationMin, type } = appointment ?? useLastBooking.getState();
-  const form = useForm({
-    resolver: zodResolver(appointmentForm),
-    defaultValues: {
-      patientId: appointment?.patientId ?? preset?.patientId ?? "",
-      ...(Date.parse(start) ? wallTimeAt(start, timeZone) : { date: today, time: "" }),
-      durationMin,
-      type,
-      location: appointment?.location ?? "",
-      note: appointment?.note ?? "",
-    },
-  });
+  const defaultValues = {
+    patientId: appointment?.patientId ?? preset?.patientId ?? "",
+    ...(Date.parse(start) ? wallTimeAt(start, timeZone) : { date: today, time: "" }),
+    durationMin,
+    type,
+    location: appointment?.location ?? "",
+    note: appointment?.note ?? "",
+  };
+  const form = useForm({ resolver: zodResolver(appointmentForm), defaultValues });
+  useFollowRecord(form, appointment && defaultValues);
   const { control } = form;
   const { isDirty, dirtyFields } = form.formState;
   const allowLeave = useLeaveGuard(isDirty);

@@ -63,7 +63,12 @@ export function WeekView({ date, appointments, onOpenDay }: WeekViewProps) {
         return (
           <View key={day} style={[styles.day, isWide && styles.grow]}>
             <Touchable
-              style={[styles.entry, styles.head, !isWide && styles.inLine, day === today && styles.today]}
+              style={[
+                styles.entry,
+                styles.head,
+                isWide ? styles.columnHead : styles.inLine,
+                day === today && styles.today,
+              ]}
               onPress={() => onOpenDay(day)}
             >
               <Text variant="cardTitle" style={!isWide && styles.grow}>
@@ -101,6 +106,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopColor: colors.track,
   },
   head: { borderTopWidth: 0 },
+  columnHead: { minHeight: size.row },
   today: { backgroundColor: colors.accentWash },
   inLine: { flexDirection: "row", alignItems: "center", gap: space.md },
   stacked: { alignItems: "flex-start", gap: 2 },

@@ -14,6 +14,7 @@ import { PatientField } from "@/components/patients/PatientField";
 import { Screen } from "@/components/Screen";
 import { SyncStatus } from "@/components/sync/SyncStatus";
 import { space } from "@/constants/theme";
+import { useFollowRecord } from "@/hooks/useFollowRecord";
 import { useFormat } from "@/hooks/useFormat";
 import { changeInvoice, createInvoice, issueInvoice } from "@/hooks/useInvoices";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
@@ -51,15 +52,14 @@ export function DraftEditor({ draft, preset, onIssued }: DraftEditorProps) {
   const [id] = useState(() => draft?.id ?? newId());
   const isStored = useRef(Boolean(draft));
   const [toIssue, setToIssue] = useState<ParsedInvoice>();
-  const form = useForm({
-    resolver: zodResolver(invoiceForm),
-    defaultValues: {
-      patientId: (draft ?? preset)?.patientId ?? "",
-      taxRate: format.number((draft ?? preset)?.taxRate ?? 0),
-      dueDate: draft?.dueDate ?? "",
-      lines: draft?.lines.map((line) => typedLine(line, format)) ?? [],
-    },
-  });
+  const defaultValues = {
+    patientId: (draft ?? preset)?.patientId ?? "",
+    taxRate: format.number((draft ?? preset)?.taxRate ?? 0),
+    dueDate: draft?.dueDate ?? "",
+    lines: draft?.lines.map((line) => typedLine(line, format)) ?? [],
+  };
+  const form = useForm({ resolver: zodResolver(invoiceForm), defaultValues });
+  useFollowRecord(form, draft && defaultValues);
   const { control } = form;
   const allowLeave = useLeaveGuard(form.formState.isDirty);
 

@@ -62,7 +62,7 @@ export default function CalendarScreen({ route, navigation }: ScreenProps<"Calen
         <Button compact variant="secondary" label={t("calendar.today")} onPress={() => show(undefined)} />
       }
       toolbar={
-        <Stack row gap="sm">
+        <Stack row gap="sm" style={isWide && { maxWidth: 400 }}>
           <IconButton
             icon="chevron-left"
             label={t(`calendar.previous.${view}`)}
