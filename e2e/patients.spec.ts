@@ -141,7 +141,9 @@ test("beside the list, a patient is archived, restored, unlinked and deleted", a
   const phone = await openAs(patient);
   const page = await openAs(therapist, "/app/patients", wide);
   const dialog = page.getByRole("dialog");
-  await rows(page).getByText("Søren Weiß").click();
+  await search(page, "sor");
+  await page.keyboard.press("Enter");
+  await button(page, "Clear search").click();
   await expect(page.getByText("Xylophone arm")).toBeVisible();
 
   await chooseAction(page, "Archive");

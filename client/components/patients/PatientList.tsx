@@ -1,20 +1,21 @@
-import { useCallback, useDeferredValue, useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { QueryState } from "@/components/QueryState";
 import { Screen } from "@/components/Screen";
-import { SearchField } from "@/components/SearchField";
 import { usePatients } from "@/hooks/usePatients";
 import { usePatientSearch } from "@/hooks/usePatientSearch";
 import { navigationRef } from "@/navigation/navigationRef";
 import type { Patient } from "@shared/api/patients";
 import { passesFilter, sortPatients, type PatientFilter } from "@shared/patients/listView";
+import { searchPatients } from "@shared/patients/search";
 
 import { FilterChips } from "./FilterChips";
 import { ListActions, usePatientSort } from "./ListActions";
 import { PatientResults } from "./PatientResults";
+import { PatientSearchField } from "./PatientSearchField";
 import { usePatientActions } from "./usePatientActions";
 import { usePracticeCalendar } from "./usePracticeCalendar";
 
@@ -34,8 +35,8 @@ export function PatientList({ filter, onFilterChange, selectedId, onOpen, onDele
   const calendar = usePracticeCalendar();
   const { sort } = usePatientSort();
   const { menuOf, sheets } = usePatientActions(onDeleted);
-  const [text, setText] = useState("");
-  const searched = useDeferredValue(text);
+  const [searched, setSearched] = useState("");
+  const [clearings, setClearings] = useState(0);
 
   const { today, format } = calendar;
   const all = useMemo(
@@ -55,9 +56,15 @@ export function PatientList({ filter, onFilterChange, selectedId, onOpen, onDele
   const shown = searched.trim() ? found : filtered;
 
   const showAll = useCallback(() => {
-    setText("");
+    setSearched("");
+    setClearings((count) => count + 1);
     onFilterChange("all");
   }, [onFilterChange]);
+
+  function openBestMatch(text: string) {
+    const [best] = text.trim() ? searchPatients(withArchived, text) : [];
+    if (best) onOpen(best);
+  }
 
   const hasPatients = all.length > 0;
   return (
@@ -78,13 +85,7 @@ export function PatientList({ filter, onFilterChange, selectedId, onOpen, onDele
       toolbar={
         hasPatients && (
           <>
-            <SearchField
-              label={t("patients.search")}
-              placeholder={t("patients.searchHint")}
-              value={text}
-              onChangeText={setText}
-              onSubmitEditing={() => text === searched && text.trim() && shown[0] && onOpen(shown[0])}
-            />
+            <PatientSearchField key={clearings} onSearch={setSearched} onSubmit={openBestMatch} />
             <FilterChips patients={all} today={today} value={filter} onChange={onFilterChange} />
           </>
         )
