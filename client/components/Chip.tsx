@@ -33,7 +33,7 @@ export function Chip({ label, selected, icon, count, ...rest }: ChipProps) {
         <Text variant="row" color={ink} style={styles.label}>
           {label}
           {count !== undefined && (
-            <Text variant="label" color={selected ? ink : "secondary"}>{` ${count}`}</Text>
+            <Text variant="label" color={selected ? ink : "secondary"}>{` · ${count}`}</Text>
           )}
         </Text>
       </View>

@@ -31,15 +31,3 @@ export const comments = [
   "Felt it the next day, but it settled.",
   "Managed the stairs without the rail today.",
 ];
-
-export const patientLines = [
-  "Is it normal to feel some pulling during the second exercise?",
-  "I am away over the weekend. Can I do them on Monday instead?",
-  "Thank you, that helped a lot.",
-];
-
-export const therapistLines = [
-  "Yes, as long as it settles within an hour.",
-  "That is fine. Just carry on where you left off.",
-  "Good to hear. We will look at it together next time.",
-];

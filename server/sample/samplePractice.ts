@@ -80,7 +80,7 @@ async function addPatient(
   const email = `patient${index + 1}@example.org`;
   const { id, name } = await createPatient(context, {
     name: `${random.pick(givenNames)} ${random.pick(familyNames)}`,
-    birthDate: addDays(today, -random.between(19 * 365, 86 * 365)),
+    birthDate: addDays(today, -random.between(48 * 365, 86 * 365)),
     // A range that Germany reserves for fiction.
     phone: `0171 39200${String(index % 100).padStart(2, "0")}`,
     email,
