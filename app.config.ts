@@ -22,7 +22,8 @@ const cameraPermission = permissionTexts.en.NSCameraUsageDescription;
 const microphonePermission = permissionTexts.en.NSMicrophoneUsageDescription;
 const photosPermission = permissionTexts.en.NSPhotoLibraryUsageDescription;
 const applicationId = process.env.APP_ID ?? "app.physiopractice";
-const { SERVER_URL: serverUrl, APP_SENTRY_DSN: sentryDsn } = process.env;
+const serverUrl = process.env.SERVER_URL;
+const sentryDsn = process.env.APP_SENTRY_DSN;
 
 if (sentryDsn && sentryIsOutsideEu(sentryDsn)) {
   throw new Error("APP_SENTRY_DSN must be in Sentry's EU region (de.sentry.io) or self-hosted.");

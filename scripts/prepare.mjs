@@ -2,7 +2,8 @@
 import { realpathSync } from "node:fs";
 import { ensureBuilt, root } from "./setup.mjs";
 
-const { npm_command: command = "", npm_config_local_prefix: project = root } = process.env;
+const command = process.env.npm_command ?? "";
+const project = process.env.npm_config_local_prefix ?? root;
 const isInstallInClone =
   /^(un)?install$|^(ci|update)$/.test(command) && realpathSync(project) === realpathSync(root);
 

@@ -108,8 +108,7 @@ export const planInput = z
     path: ["endDate"],
     error: "beforeStart",
   })
-  .refine(({ items }) => hasNoRepeatedId(items), { path: ["items"], error: "repeatedId" },
-  );
+  .refine(({ items }) => hasNoRepeatedId(items), { path: ["items"], error: "repeatedId" });
 export type PlanInput = z.input<typeof planInput>;
 
 export const planChange = z.discriminatedUnion("kind", [

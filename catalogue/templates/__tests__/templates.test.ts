@@ -11,7 +11,8 @@ it.each(["en", "de"])("has 30 distinct starters of three to six catalogue exerci
     expect(items.length, id).toBeGreaterThanOrEqual(3);
     expect(items.length, id).toBeLessThanOrEqual(6);
     expect(new Set(items.map(({ exerciseId }) => exerciseId)).size, id).toBe(items.length);
-    for (const item of items) expect(planItemInput.safeParse({ ...item, id: undefined }).success, id).toBe(true);
+    for (const item of items)
+      expect(planItemInput.safeParse({ ...item, id: undefined }).success, id).toBe(true);
   }
 });
 

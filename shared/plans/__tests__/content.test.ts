@@ -3,7 +3,14 @@ import { describe, expect, it } from "vitest";
 import { planItemInput } from "../../api/plans";
 import { contentOf, copyRows, insertRow, isSameContent, mergeContent, newRow, swappedRow } from "../content";
 
-const item = (id, more = {}) => ({ id, exerciseId: `exercise-${id}`, sets: 2, reps: 10, perWeek: 3, ...more });
+const item = (id, more = {}) => ({
+  id,
+  exerciseId: `exercise-${id}`,
+  sets: 2,
+  reps: 10,
+  perWeek: 3,
+  ...more,
+});
 const plan = (items, more = {}) => contentOf({ name: "Knee", startDate: "2027-03-01", items, ...more });
 const idsOf = ({ items }) => items.map(({ id }) => id).join("");
 
@@ -29,7 +36,13 @@ it("swaps keep the dose and lead back to the saved item", () => {
   const saved = plan([item("a", { sets: 5, note: "Slowly" })]).items;
   const once = swappedRow(saved[0], { id: "harder" }, saved, "b");
   const twice = swappedRow(once, { id: "hardest" }, saved, "c");
-  expect(twice).toMatchObject({ id: "c", exerciseId: "hardest", replacesItemId: "a", sets: 5, note: "Slowly" });
+  expect(twice).toMatchObject({
+    id: "c",
+    exerciseId: "hardest",
+    replacesItemId: "a",
+    sets: 5,
+    note: "Slowly",
+  });
   expect(swappedRow(twice, { id: "exercise-a" }, saved, "d")).toEqual(saved[0]);
 });
 
@@ -58,7 +71,14 @@ describe("combining two devices' changes", () => {
   });
 
   it("gives valid doses, each row once, and one side's plan where the other changed nothing", () => {
-    const change = fc.constantFrom({}, { sets: 5 }, { reps: 20 }, { reps: null, holdSeconds: 30 }, { perWeek: 7 }, { weekdays: [1, 4] });
+    const change = fc.constantFrom(
+      {},
+      { sets: 5 },
+      { reps: 20 },
+      { reps: null, holdSeconds: 30 },
+      { perWeek: 7 },
+      { weekdays: [1, 4] },
+    );
     const edited = (own) =>
       fc
         .tuple(fc.shuffledSubarray(["a", "b", "c", own]), fc.array(change, { minLength: 4, maxLength: 4 }))
