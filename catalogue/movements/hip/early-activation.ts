@@ -1,3 +1,63 @@
 import type { Movements } from "../../figure/movement";
 
-export default {} satisfies Movements;
+export default {
+  "glute-set": { start: "supine, hand on belly", show: "glutes", view: "50 35", arrows: "hip push in" },
+  "supine-hip-abduction": {
+    start: "supine, shoulder out 25, hand on floor, ankle 0, r.heel slides floor",
+    moves: "r.hip out 28, r.knee 0",
+    show: "r.outerHip",
+    view: "above",
+    arrows: "r.heel",
+  },
+  "bent-knee-fall-out": {
+    start: "hook-lying, arm hips",
+    moves: "lift r.foot, r.heel on floor, r.hip ~35 out 38 turn ~35",
+    show: "r.hip",
+    view: "15 30",
+    arrows: "r.knee",
+  },
+  "supine-leg-roll": {
+    start: "supine, hip out 7, ankle 0, heel slides floor",
+    moves: ["r.hip turn 45, r.knee 0", "r.hip turn -32, r.knee 0"],
+    play: "cycle",
+    show: "r.hip",
+    view: "15 28",
+    arrows: "r.toeTip",
+    still: 1,
+  },
+  "isometric-hip-abduction": {
+    start: "supine, hip ~20 out 4, knee 38, heel on floor",
+    props: "loop thigh, bolster under knee",
+    show: "outerHip",
+    view: "35 35",
+    arrows: "knee push out",
+  },
+  "supine-clam-with-band": {
+    start: "hook-lying, hip out -2",
+    moves: "lift foot, heel on floor, hip ~40 out 26 turn ~28",
+    props: "loop thigh",
+    show: "outerHip",
+    view: "12 30",
+    arrows: "knee",
+  },
+  "isometric-hip-extension": {
+    start: "supine-bed, l.hip ~52, l.knee 105, l.foot on bed",
+    show: "r.glutes",
+    arrows: "r.shin push down",
+  },
+  "supine-leg-lengthening": {
+    start: "supine, ankle 5, knee 0, heel slides floor, pelvis side -11",
+    moves: "pelvis side 11, knee 0",
+    show: "hip",
+    view: "90 75",
+    arrows: "heel",
+  },
+  "prone-heel-squeeze": {
+    start: "prone, hip 5 out 14, knee 90, ankle 0",
+    moves: "hip turn 26",
+    play: "hold",
+    show: "glutes",
+    view: "150 28",
+    arrows: "heel push in",
+  },
+} satisfies Movements;

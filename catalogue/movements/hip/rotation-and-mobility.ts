@@ -1,3 +1,104 @@
 import type { Movements } from "../../figure/movement";
 
-export default {} satisfies Movements;
+export default {
+  "prone-hip-rotation": {
+    start: "prone, r.hip 5, r.knee 90, r.ankle -10",
+    moves: ["r.hip turn -35", "r.hip turn 40"],
+    play: "cycle",
+    show: "r.hip",
+    view: "160 25",
+    arrows: "r.ankle",
+    still: 1,
+  },
+  "seated-hip-rotation": {
+    start: "sitting, lift r.foot, r.hip 94, r.knee 92",
+    moves: ["r.hip turn -32", "r.hip turn 30"],
+    play: "cycle",
+    show: "r.hip",
+    view: "10 10",
+    arrows: "r.ankle",
+    still: 1,
+  },
+  "reverse-clamshell": {
+    start: "side-lying, l.hip 35, l.knee 90, r.hip 35 out -6, r.knee 90",
+    moves: "r.hip turn -38",
+    show: "r.outerHip",
+    view: "55 20",
+    arrows: "r.ankle",
+  },
+  "seated-hip-internal-rotation-with-band": {
+    start: "sitting, hip out 3",
+    moves: "lift r.foot, r.hip 90 out 3 turn -32, r.knee 90",
+    props: "loop ankle",
+    show: "r.outerHip",
+    view: "10 10",
+    arrows: "r.ankle",
+  },
+  "seated-hip-external-rotation-with-band": {
+    start: "sitting, lift r.foot, r.hip 92 turn -8, r.knee 72",
+    moves: "r.hip turn 36",
+    props: "band r.ankle anchor right 38, table right 62 ahead 30",
+    show: "r.hip",
+    view: "5 10",
+    arrows: "r.ankle",
+  },
+  "90-90-hip-switch": {
+    start: "floor-sitting, lift foot, hip out 22, heel slides floor",
+    moves: [
+      "r.hip ~70 out 55 turn 55, l.hip ~75 out -12 turn -45, knee 95, pelvis turn 20",
+      "start",
+      "l.hip ~70 out 55 turn 55, r.hip ~75 out -12 turn -45, knee 95, pelvis turn -20",
+    ],
+    play: "cycle",
+    show: "hip",
+    view: "5 25",
+    arrows: "knee",
+    still: 1,
+  },
+  "forward-and-back-leg-swing": {
+    start: "standing, l.hand on wallLeft, lift r.foot, r.hip -25 out 4, r.knee 15, r.ankle 5, body 3",
+    moves: "r.hip 50, r.knee 8, body 0, quick",
+    show: "r.hip",
+    view: "70 8",
+    arrows: "r.ankle",
+  },
+  "side-to-side-leg-swing": {
+    start: "standing, hand on wall, lift r.foot, r.hip 15 out 38, r.knee 5, body side 0",
+    moves: "r.hip 22 out -25, body side 0, quick",
+    show: "r.hip",
+    view: "125 12",
+    arrows: "r.ankle",
+  },
+  "standing-hip-circles": {
+    start: "standing, l.hand on wallLeft, r.arm hips, lift r.foot, r.hip 15, r.knee 55",
+    moves: ["r.hip 85 out 0, r.knee 95", "r.hip 80 out 55, r.knee 95", "r.hip 15 out 32 turn 20, r.knee 75"],
+    play: "circle",
+    show: "r.hip",
+    view: "25 8",
+    arrows: "r.knee",
+    still: 2,
+  },
+  "adductor-rock-back": {
+    start: "all-fours, lift r.leg, r.hip ~80 out ~58, r.knee 0, r.foot on floor",
+    moves: "move pelvis back 22, r.knee 0",
+    show: "r.adductors",
+    view: "135 25",
+    arrows: "pelvis",
+  },
+  "foam-roll-outer-thigh": {
+    start:
+      "side-lying-right, lift r.flank, lift r.hip, lift head, lift leg, body side -12, neck side 0, r.blade ahead 0, r.shoulder 0 out ~75, r.elbow 90, r.forearm on floor, r.hand fist, r.hip 0 out -8, r.knee 0, r.thigh slides floor up 15, l.hip ~55 out ~0 turn ~50, l.knee ~85, l.foot on floor",
+    moves: "move pelvis right 14, r.knee 0",
+    props: "foamRoller under r.thigh",
+    show: "r.outerThigh",
+    arrows: "pelvis",
+  },
+  "hip-airplane": {
+    start:
+      "standing, body 68, r.hip ~76, r.knee 12, lift l.foot, l.hip 0, l.knee 5, r.shoulder ~110, r.hand on chairBack, l.arm hips",
+    moves: "body turn -40, r.knee 12",
+    show: "r.glutes",
+    view: "-60 12",
+    arrows: "l.hip",
+  },
+} satisfies Movements;

@@ -1,3 +1,43 @@
 import type { Movements } from "../../figure/movement";
 
-export default {} satisfies Movements;
+export default {
+  "pelvic-floor-relaxation": {
+    start: "supine, hip ~20 out 6, knee 38, heel on floor, hand on belly",
+    moves: "belly 1, pelvicFloor -1, slow",
+    props: "bolster under knee",
+    show: "pelvicFloor",
+    arrows: "belly push up",
+  },
+  "happy-baby": {
+    start: "tabletop, hip 130 out 26, knee 85, ankle 5, hand on shin",
+    moves: "pelvicFloor -1, belly 0.8, slow",
+    show: "pelvicFloor",
+    view: "65 18",
+    arrows: "none",
+  },
+  "reclined-butterfly": {
+    start: "supine, hip ~35 out 42 turn 50, knee 110, heel on floor, ankle out -15, hand on belly",
+    moves: "pelvicFloor -1, belly 0.8, slow",
+    props: "bolster under r.knee, bolster under l.knee",
+    show: "pelvicFloor",
+    view: "35 40",
+    arrows: "none",
+  },
+  "wide-knee-pelvic-floor-release": {
+    start:
+      "all-fours, lift hand, body -8, hip 135 out 24 turn 15, knee 150, lumbar 12, thoracic 8, neck 0 turn 50, shoulder ~120 out ~25, elbow ~70 turn -80, forearm on floor",
+    moves: "pelvicFloor -1, belly 0.8, slow",
+    props: "bolster under chest, bolster under head",
+    show: "pelvicFloor",
+    view: "105 18",
+    arrows: "none",
+  },
+  "pelvic-floor-release-on-a-towel-roll": {
+    start: "sitting, pelvis on chair up 4, hip out 14, pelvis -10, lumbar 10, body -4",
+    moves: "pelvis 10, lumbar -6, body 8, pelvicFloor -1, slow",
+    props: "towelRoll under pelvis ahead 6 size 4",
+    show: "pelvicFloor",
+    view: "25 15",
+    arrows: "chest",
+  },
+} satisfies Movements;
