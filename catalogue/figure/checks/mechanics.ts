@@ -4,7 +4,7 @@ import { locate } from "../body/skeleton";
 import { massShares, reachPlace, standingPoints } from "../pose/goals";
 import { sharedContacts } from "../pose/motion";
 import { depthInTrunk } from "../pose/reach";
-import { surfaces } from "../pose/surfaces";
+import { isSolid, surfaces } from "../pose/surfaces";
 import type { Scene } from "../scene";
 import { add, distance, dot, mix, ZERO } from "../vector";
 
@@ -107,7 +107,7 @@ export const contactsHold: Check = (scene) => {
 export const staysOutOfSurfaces: Check = (scene) =>
   onEveryFrame(scene, ({ skeleton }) => {
     for (const [name, place] of Object.entries({ floor: 0, ...scene.motion.walls })) {
-      for (const point of name === "door" ? [] : extremities) {
+      for (const point of isSolid(name) ? extremities : []) {
         const depth = place + point.radius - dot(locate(skeleton, point), surfaces[name]!.normal);
         if (depth > tolerance.sinking)
           return `${point.name} sinks ${round(depth)} cm into the ${name}: move it less far`;

@@ -109,6 +109,8 @@ const builders: Record<string, Builder> = {
   chair: ({ camera, centre, away, touches }) => {
     if (touches.some(({ part }) => part === "pelvis"))
       return chair(camera, add(centre, [3, 0, 0]), [1, 0, 0]);
+    if (touches.some(({ part }) => part.endsWith("buttock")))
+      return chair(camera, add(centre, [-11, 0, 0]), [1, 0, 0]);
     const outward = mainDirection(away);
     return chair(camera, add(centre, outward, 6), mix(outward, [0, 0, 0], 2));
   },
@@ -231,7 +233,7 @@ export function placeFurniture(motion: Motion, camera: Camera, untouched: Map<st
   const touched = touchesOf(motion);
   const pelvis = mean(landmarkList("pelvis").map((point) => locate(motion.keys[0]!.skeleton, point)));
   const pieces = [...touched, ...untouched].flatMap(([name, touches]) => {
-    if (name === "floor") return [];
+    if (name === "floor" || name === "propBehind") return [];
     const [low, high] = boundsOf(touches.map(({ place }) => place));
     const centre = mix(low, high, 0.5);
     return [

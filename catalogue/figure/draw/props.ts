@@ -190,6 +190,14 @@ const props: Record<string, [equipment: Equipment | null, draw: Drawer]> = {
     }),
   ],
   ball: ["ball", round(colours.ball, 4)],
+  tossedBall: [
+    "ball",
+    ({ camera, points, startPoints, size = 9 }) => {
+      const rise = Math.max(0, mean(points)[1] - mean(startPoints)[1]);
+      const centre = add(mean(points), [0, rise * 2.5, 0]);
+      return [layer(centre, sphere(camera, centre, size, colours.ball))];
+    },
+  ],
   bigBall: ["gym_ball", round(colours.gymBall, 27)],
   putty: [
     "putty",

@@ -3,7 +3,7 @@ import { locate, type BodyPoint, type Skeleton } from "../body/skeleton";
 import { add, AHEAD, dot, orient, RIGHT, scale, UP, WORLD, type Vector } from "../vector";
 import type { Grip } from "./parse";
 import type { Goal } from "./solver";
-import { surfaces } from "./surfaces";
+import { isSolid, surfaces } from "./surfaces";
 
 /** A point of the body against a surface. */
 export interface Contact {
@@ -75,7 +75,7 @@ export function contactGoals(contacts: Contact[], walls: Walls): Goal[] {
 }
 
 export function clearanceGoals(walls: Walls): Goal[] {
-  const solid = Object.entries({ floor: 0, ...walls }).filter(([name]) => name !== "door");
+  const solid = Object.entries({ floor: 0, ...walls }).filter(([name]) => isSolid(name));
   return solid.flatMap(([name, place]) =>
     extremities.map((point): Goal => {
       const value = place + point.radius - 0.5;

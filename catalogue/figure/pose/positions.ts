@@ -45,6 +45,7 @@ export const positions: Record<string, Position> = {
     pose: "shoulder out 7, elbow 8, hip 12 out 2, knee 4, pelvis slides wallBehind, upperBack slides wallBehind, foot on floor",
   },
   sitting: { pose: seated("chair", 85) },
+  "sitting-edge": { pose: `${seated("chair", 85)}, lift pelvis, buttock on chair` },
   "sitting-ball": { pose: `${seated("gymBall", 72)}, hip out 12` },
   "sitting-bed": { pose: "hip 86 out 4, knee 85, ankle -15, pelvis on bed, arm lap" },
   "sitting-table": {

@@ -11,6 +11,9 @@ export interface Surface {
   steadies?: boolean;
 }
 
+/** The body may reach past a door frame or a prop, but not past a wall. */
+export const isSolid = (name: string) => name !== "door" && name !== "propBehind";
+
 const PALM_DOWN = "elbow turn ~-85, hand flat";
 const onTop = (height: number, arm = `wrist ~-70, ${PALM_DOWN}`, steadies = false): Surface => ({
   normal: UP,
@@ -43,6 +46,8 @@ export const surfaces: Record<string, Surface> = {
   wall: wallAhead,
   door: wallAhead,
   wallBehind: { normal: [1, 0, 0], arm: "hand flat" },
+  // A band or ball that the body leans back into. The movement's props draw it.
+  propBehind: { normal: [1, 0, 0] },
   wallRight: { normal: [0, 0, -1], arm: SIDEWAYS },
   wallLeft: { normal: [0, 0, 1], arm: SIDEWAYS },
 };
