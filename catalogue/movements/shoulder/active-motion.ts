@@ -55,12 +55,13 @@ export default {
     moves: [
       "r.hand on forehead",
       "r.shoulder ~110 out ~45 turn ~-20, r.elbow ~110, r.hand on crown",
-      "r.shoulder ~120 out ~65 turn ~-25, r.elbow ~135, r.hand on head down 6",
+      "r.shoulder ~150 out ~60 turn ~-65, r.elbow ~135, r.hand on head down 5 right 4",
     ],
     show: "r.shoulder",
     view: "12 8",
     zoom: "upper",
     arrows: "r.hand",
+    still: 3,
   },
   "floor-angel": {
     start: "hook-lying, shoulder -5 out 15 turn 85, elbow 3 turn 0",

@@ -18,7 +18,7 @@ export default {
     arrows: "r.wrist push left",
   },
   "isometric-shoulder-flexion": {
-    start: "standing, r.arm bent, r.hand fist",
+    start: "standing, l.shoulder -4, r.arm bent, r.hand fist",
     props: "towelPad r.hand ahead 6 size 4, wall r.hand ahead 10",
     show: "r.shoulderFront",
     zoom: "upper",
@@ -33,7 +33,7 @@ export default {
     arrows: "r.elbow push right",
   },
   "isometric-shoulder-extension": {
-    start: "standing, r.arm bent, r.shoulder -12, r.elbow 100, r.hand fist",
+    start: "standing, l.shoulder -4, r.arm bent, r.shoulder -12, r.elbow 100, r.hand fist",
     props: "towelPad r.elbow back 6 size 4, wallBehind r.elbow back 10",
     show: "r.shoulderBack",
     zoom: "upper",

@@ -14,7 +14,8 @@ export default {
     moves: "shoulder 82 out 75, blade ahead -4",
     props: "band hand",
     show: "shoulderBack",
-    view: "15 22",
+    view: "18 10",
+    zoom: "upper",
   },
   "band-shoulder-extension": {
     start: "standing, shoulder 80, elbow 3 turn -60, hand grip",

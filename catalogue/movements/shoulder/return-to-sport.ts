@@ -13,7 +13,7 @@ export default {
     moves: "r.shoulder turn 0",
     props: "band r.hand anchor back 65 down 8, wallBehind r.hand back 66",
     show: "r.shoulder",
-    view: "65 10",
+    view: "98 12",
   },
   "prone-external-rotation": {
     start: "prone-bed, r.shoulder 0 out 88 turn 0, r.elbow 90 turn -80, r.hand grip",

@@ -23,6 +23,7 @@ export default {
     props: "pulley hand",
     show: "r.shoulder",
     view: "65 8",
+    arrows: "r.hand",
   },
   "pulley-shoulder-abduction": {
     start: "sitting, r.shoulder 0 out 35 turn 80, r.elbow 30, l.shoulder 140 out 0, l.elbow 15, hand grip",
@@ -52,11 +53,12 @@ export default {
     view: "120 10",
   },
   "cane-lift-behind-the-back": {
-    start: "standing, shoulder -22 out -4 turn -70, elbow 12, hand grip",
-    moves: "shoulder -42 out 22 turn -80, elbow 95",
-    props: "stick hand size 28",
+    start: "standing, shoulder -22 out 0 turn -60, elbow 12, hand grip",
+    moves: "shoulder -52 out 32 turn -62, elbow 92",
+    props: "stick hand size 24",
     show: "shoulder",
     view: "160 8",
+    zoom: "upper",
     arrows: "r.hand",
   },
   "supine-cane-press": {

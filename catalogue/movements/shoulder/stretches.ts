@@ -21,21 +21,22 @@ export default {
   },
   "sleeper-stretch": {
     start:
-      "side-lying-right, thoracic 15, neck -15, r.shoulder -70 out 176 turn 90, r.elbow 90 turn -80, l.hand on r.wrist",
+      "side-lying-right, thoracic 15, neck -15, r.shoulder -70 out 176 turn 90, r.elbow 90 turn -80, l.hand on r.wrist, l.hand cup",
     moves: "r.shoulder turn 42",
     show: "r.shoulder",
-    view: "0 20",
-    zoom: "upper",
+    view: "6 22",
+    zoom: "crown pelvis r.elbow l.shoulder r.knee",
     arrows: "r.hand",
     play: "hold",
   },
   "towel-stretch-behind-the-back": {
     start:
-      "standing, r.shoulder -30 out 8 turn -85, r.elbow 65, l.shoulder 155 out 10 turn -30, l.elbow 125, hand grip",
-    moves: "r.shoulder -42 out 8 turn -90, r.elbow 108, l.shoulder 168, l.elbow 75",
+      "standing, r.shoulder -30 out 20 turn -80, r.elbow 65, l.shoulder 155 out 10 turn -35, l.elbow 125, hand grip",
+    moves: "r.shoulder -45 out 22 turn -88, r.elbow 112, l.shoulder 168, l.elbow 80",
     props: "strap hand",
     show: "r.shoulder",
     view: "170 6",
+    zoom: "upper",
     arrows: "l.hand",
     play: "hold",
   },

@@ -59,7 +59,7 @@ export default {
     moves: ["r.shoulder 90 out 8", "r.shoulder 83 out 0", "r.shoulder 90 out -8"],
     props: "ball r.hand size 10, wall r.hand ahead 18",
     show: "r.shoulder",
-    view: "105 8",
+    view: "130 8",
     zoom: "upper",
     play: "circle",
   },
