@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -14,12 +15,17 @@ import type { Appointment } from "@shared/api/appointments";
 import { addDays, datesBetween, localDateAt, weekStart } from "@shared/dates";
 
 import { StatusTag } from "./StatusTag";
-import { useAppointmentTimes } from "./useAppointmentTimes";
+import { hoursOf } from "./useAppointmentTimes";
 
-function Entry({ appointment, isWide }: { appointment: Appointment; isWide: boolean }) {
+interface EntryProps {
+  appointment: Appointment;
+  hours: string;
+  isWide: boolean;
+}
+
+const Entry = memo(function Entry({ appointment, hours, isWide }: EntryProps) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { hours } = useAppointmentTimes(appointment);
   const { id, patientName, status } = appointment;
   return (
     <SyncStatus recordId={id}>
@@ -42,7 +48,7 @@ function Entry({ appointment, isWide }: { appointment: Appointment; isWide: bool
       </Touchable>
     </SyncStatus>
   );
-}
+});
 
 interface WeekViewProps {
   date: string;
@@ -56,12 +62,13 @@ export function WeekView({ date, appointments, onOpenDay }: WeekViewProps) {
   const styles = useStyles();
   const isWide = useIsWide();
   const { format, today, timeZone } = usePracticeCalendar();
+  // Days and entries are keyed by their place, so that turning a week reuses them all.
   return (
     <Stack gap="sm" style={isWide && styles.columns}>
-      {datesBetween(weekStart(date), addDays(weekStart(date), 6)).map((day) => {
+      {datesBetween(weekStart(date), addDays(weekStart(date), 6)).map((day, column) => {
         const entries = appointments.filter(({ start }) => localDateAt(start, timeZone) === day);
         return (
-          <View key={day} style={[styles.day, isWide && styles.grow]}>
+          <View key={column} style={[styles.day, isWide && styles.grow]}>
             <Touchable
               style={[
                 styles.entry,
@@ -78,8 +85,13 @@ export function WeekView({ date, appointments, onOpenDay }: WeekViewProps) {
                 <Text variant="detail">{t(day === today ? "calendar.today" : "calendar.free")}</Text>
               )}
             </Touchable>
-            {entries.map((entry) => (
-              <Entry key={entry.id} appointment={entry} isWide={isWide} />
+            {entries.map((entry, place) => (
+              <Entry
+                key={place}
+                hours={hoursOf(entry, format, timeZone)}
+                appointment={entry}
+                isWide={isWide}
+              />
             ))}
           </View>
         );
