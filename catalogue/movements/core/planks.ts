@@ -3,10 +3,90 @@ import type { Movements } from "../../figure/movement";
 export default {
   "front-plank": { start: "forearm-plank", show: "abs" },
   "side-plank": {
-    start: "side-plank, r.hip on floor, lumbar side ~-25, thoracic side ~-12",
+    start: "side-plank, r.hip on floor, lumbar side ~-20, thoracic side ~-12, r.shoulder out 46",
     moves: "lift r.hip, lumbar side 0, thoracic side 0",
+    show: "r.obliques",
     play: "hold",
+    arrows: "pelvis",
+  },
+  "kneeling-plank": {
+    start: "prone-forearms, knee on floor, knee 25",
+    moves: "lift pelvis, hip 0, lumbar 0, thoracic 0",
+    show: "abs",
+    play: "hold",
+    arrows: "pelvis",
+  },
+  "kneeling-side-plank": {
+    start:
+      "side-plank-knees, r.hip on floor, hip 20, lumbar side ~-20, thoracic side ~-12, r.shoulder out 46",
+    moves: "lift r.hip, hip 0, lumbar side 0, thoracic side 0",
+    show: "r.obliques",
+    play: "hold",
+    arrows: "pelvis",
+  },
+  "incline-plank": {
+    start: "forearm-plank, body ~-42, hip 0, knee 0, shoulder ~55, toes ~35, forearm on floor up 72",
+    show: "abs",
+    props: "table elbow ahead 4",
+  },
+  "high-plank": { start: "plank", show: "abs" },
+  "plank-shoulder-tap": {
+    start: "plank, hip out 9",
+    moves: ["r.hand on l.shoulder", "start", "l.hand on r.shoulder"],
+    show: "abs",
+    view: "42 10",
+    play: "cycle",
+    still: 1,
+  },
+  "plank-with-leg-lift": {
+    start: "forearm-plank",
+    moves: [
+      "lift r.leg, r.hip -14, r.knee 0, r.toes 10",
+      "start",
+      "lift l.leg, l.hip -14, l.knee 0, l.toes 10",
+    ],
+    show: "abs, glutes",
+    play: "cycle",
+    still: 1,
+  },
+  "side-plank-with-leg-lift": {
+    start: "side-plank",
+    moves: "l.hip out 30",
+    show: "r.obliques, l.outerHip",
+    arrows: "l.ankle",
+  },
+  "side-plank-hip-dip": {
+    start: "side-plank, r.shoulder out 82",
+    moves: "move pelvis down 13, lumbar side ~-18, thoracic side ~-8, r.hip out ~-10, l.hip out 5",
     show: "r.obliques",
     arrows: "pelvis",
+  },
+  "reverse-plank": {
+    start:
+      "long-sitting, body -35, hip 55, heel on floor, shoulder ~-55 out 10 turn ~20, elbow 3, hand on floor",
+    moves: "lift pelvis, hip 0, knee 0, elbow 0, body ~-68, ankle -35, neck 12",
+    show: "glutes, lowBack",
+    play: "hold",
+    arrows: "pelvis",
+  },
+  "gym-ball-roll-out": {
+    start: "kneeling, body 35, hip 25, shoulder ~50, elbow ~70 turn 0, hand fist, forearm slides floor up 53",
+    moves: "body 56, hip 8, knee ~45, shoulder ~120, elbow ~25",
+    show: "abs",
+    props: "bigBall forearm down 30 size 27",
+    arrows: "r.hand",
+  },
+  "stir-the-pot": {
+    start:
+      "forearm-plank, body ~-30, hip 0 out 10, knee 0, toes ~55, hand fist, elbow turn 0, shoulder 78, forearm slides gymBall",
+    moves: [
+      "shoulder 62 out ~0, r.shoulder out 14, l.shoulder out -14, hip 0, knee 0",
+      "shoulder 48 out 0, hip 0, knee 0",
+      "shoulder 62, r.shoulder out -14, l.shoulder out 14, hip 0, knee 0",
+    ],
+    show: "abs",
+    view: "65 22",
+    play: "circle",
+    arrows: "r.hand",
   },
 } satisfies Movements;

@@ -1,3 +1,91 @@
 import type { Movements } from "../../figure/movement";
 
-export default {} satisfies Movements;
+export default {
+  "abdominal-draw-in": {
+    start: "hook-lying, hand on belly ahead 9 out 9, hand flat, belly 0.7",
+    moves: "belly -1, slow",
+    show: "abs",
+    view: "85 15",
+    zoom: "trunk",
+    arrows: "belly push down",
+    play: "hold",
+  },
+  "dead-bug": {
+    start: "tabletop, arm forward",
+    moves: ["r.hip 15, r.knee 3, l.shoulder 168", "start", "l.hip 15, l.knee 3, r.shoulder 168"],
+    show: "abs",
+    play: "cycle",
+    still: 1,
+  },
+  "supine-marching": {
+    start: "hook-lying, shoulder out 25",
+    moves: [
+      "lift r.foot, r.hip 92, r.knee 92, r.ankle -15",
+      "start",
+      "lift l.foot, l.hip 92, l.knee 92, l.ankle -15",
+    ],
+    show: "abs",
+    play: "cycle",
+    still: 1,
+  },
+  "abdominal-bracing": {
+    start: "hook-lying, shoulder ~-5 out ~50 turn ~-50, elbow ~100, hand on waist up 5",
+    show: "abs, obliques",
+    view: "55 42",
+    zoom: "trunk",
+    arrows: "waist push out",
+  },
+  "core-heel-slide": {
+    start: "hook-lying, hand on belly ahead 8 out 7, lift toes, heel slides floor, ankle -20",
+    moves: ["r.knee 4, r.hip ~0, l.knee 108", "start", "l.knee 4, l.hip ~0, r.knee 108"],
+    show: "abs",
+    play: "cycle",
+    still: 1,
+  },
+  "tabletop-toe-taps": {
+    start: "tabletop, ankle -30",
+    moves: ["r.hip 38, r.knee 90", "start", "l.hip 38, l.knee 90"],
+    show: "abs",
+    play: "cycle",
+    still: 1,
+  },
+  "rib-cage-control-with-arm-reach": {
+    start: "hook-lying, arm forward",
+    moves: "shoulder 168, ribs -0.6, slow",
+    show: "abs",
+    arrows: "r.hand",
+  },
+  "hand-to-knee-press": {
+    start: "tabletop, hip 95, hand on thigh up 6, hand flat",
+    show: "abs",
+    arrows: "r.knee push back, r.hand push ahead",
+  },
+  "dead-bug-with-gym-ball": {
+    start: "tabletop, hip 82, arm forward, shoulder 92, hand flat",
+    moves: ["r.hip 15, r.knee 3, l.shoulder 168", "start", "l.hip 15, l.knee 3, r.shoulder 168"],
+    show: "abs",
+    props: "bigBall belly up 40 back 6 size 24",
+    play: "cycle",
+    still: 1,
+  },
+  "wall-press-dead-bug": {
+    start: "tabletop, shoulder ~140 out ~10, elbow ~65 turn ~-85, wrist ~-60, hand on wallBehind",
+    moves: ["r.hip 15, r.knee 3", "start", "l.hip 15, l.knee 3"],
+    show: "abs",
+    play: "cycle",
+    still: 1,
+  },
+  "single-leg-lowering": {
+    start: "tabletop, hip 86, knee 4",
+    moves: ["r.hip 14, slow", "start", "l.hip 14, slow"],
+    show: "abs",
+    play: "cycle",
+    still: 1,
+  },
+  "double-leg-lowering": {
+    start: "tabletop, hip 86, knee 4",
+    moves: "hip 28, slow",
+    show: "abs",
+    arrows: "r.ankle",
+  },
+} satisfies Movements;
