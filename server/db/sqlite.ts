@@ -20,6 +20,8 @@ function connect(file: string | undefined, synchronous: "FULL" | "NORMAL") {
   connection.pragma("foreign_keys = ON");
   connection.pragma("secure_delete = ON");
   connection.pragma("temp_store = MEMORY");
+  // Up to 64 MB, filled only as needed: the list of a large practice touches more than the default holds.
+  connection.pragma("cache_size = -64000");
   return connection;
 }
 

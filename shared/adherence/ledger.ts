@@ -1,5 +1,5 @@
 import type { ItemRevision } from "../api/plans";
-import { daysBetween, earlierOf, laterOf, type CalendarDate } from "../dates";
+import { earlierOf, laterOf, type CalendarDate } from "../dates";
 import { appliesOn, firstDayOf, retiredOn, type Schedule } from "../plans/schedule";
 import type { DayTally } from "./figure";
 import { isDone, type LogFact } from "./logs";
@@ -93,7 +93,7 @@ function indexesOf(dates: readonly CalendarDate[]) {
 function countBefore(dates: readonly CalendarDate[], date: CalendarDate) {
   const first = dates[0];
   if (first === undefined || date <= first) return 0;
-  return Math.min(daysBetween(first, date), dates.length);
+  return indexesOf(dates).get(date) ?? dates.length;
 }
 
 /** Load and completions on each of the dates, which follow one another without a gap. */
