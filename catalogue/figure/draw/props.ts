@@ -6,6 +6,7 @@ import { surfaces } from "../pose/surfaces";
 import { add, distance, mean, mix, orient, subtract, unit, type Vector } from "../vector";
 import { ball, type Camera } from "./camera";
 import { furnitureNames, type Touch } from "./furniture";
+import { kneeLoop } from "./knee-loop";
 import { colours } from "./palette";
 import { parsePlaces, whereIs, type Place } from "./places";
 import type { Layer } from "./sections";
@@ -136,6 +137,7 @@ const rod: Drawer = (held) => {
 const props: Record<string, [equipment: Equipment | null, draw: Drawer]> = {
   band: ["band", cord(colours.band, 1.7)],
   loop: ["band", cord(colours.band, 3)],
+  kneeLoop: ["band", ({ camera, skeleton }) => kneeLoop(camera, skeleton)],
   fingerBand: [
     "band",
     ({ camera, skeleton, places }) => {

@@ -11,16 +11,16 @@ export default {
   "bridge-with-band": {
     start: "hook-lying, hip out 10",
     moves: "lift pelvis, hip 0 out 10",
-    props: "loop thigh",
+    props: "kneeLoop thigh",
     show: "glutes",
-    view: "55 22",
+    view: "60 25",
     arrows: "pelvis",
   },
   "bridge-with-ball-squeeze": {
     start: "hook-lying, hip out 6",
     moves: "lift pelvis, hip 0 out 6",
     props: "ball knee",
-    show: "glutes, adductors",
+    show: "glutes",
     view: "55 22",
     arrows: "pelvis",
   },
@@ -49,18 +49,18 @@ export default {
   },
   "hip-thrust": {
     start:
-      "hook-lying, lift pelvis, lift head, lift upperBack, body 42, upperBack on chair, hip 80, knee ~105, neck 10, arm crossed",
+      "hook-lying, lift pelvis, lift head, lift upperBack, lift arm, body 48, upperBack on floor up 42, hip 85, knee ~105, neck 10, arm crossed",
     moves: "body 0, hip 0, neck 25",
-    props: "wallBehind back 82",
+    props: "chair back 42, wallBehind back 68",
     show: "glutes",
     arrows: "pelvis",
   },
   "single-leg-hip-thrust": {
     start:
-      "hook-lying, lift pelvis, lift head, lift upperBack, body 42, upperBack on chair, r.hip 80, r.knee ~105, lift l.foot, l.hip 115, l.knee 90, neck 10, arm crossed",
+      "hook-lying, lift pelvis, lift head, lift upperBack, lift arm, body 48, upperBack on floor up 42, r.hip 85, r.knee ~105, lift l.foot, l.hip 115, l.knee 90, neck 10, arm crossed",
     moves: "body 0, r.hip 0, l.hip 80, neck 25",
     play: "slow-back",
-    props: "wallBehind back 82",
+    props: "chair back 42, wallBehind back 68",
     show: "r.glutes",
     arrows: "pelvis",
   },

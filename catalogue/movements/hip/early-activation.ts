@@ -1,7 +1,7 @@
 import type { Movements } from "../../figure/movement";
 
 export default {
-  "glute-set": { start: "supine, hand on belly", show: "glutes", view: "50 35", arrows: "hip push in" },
+  "glute-set": { start: "supine, hand on belly", show: "glutes", view: "side", arrows: "none" },
   "supine-hip-abduction": {
     start: "supine, shoulder out 25, hand on floor, ankle 0, r.heel slides floor",
     moves: "r.hip out 28, r.knee 0",
@@ -11,9 +11,9 @@ export default {
   },
   "bent-knee-fall-out": {
     start: "hook-lying, arm hips",
-    moves: "lift r.foot, r.heel on floor, r.hip ~35 out 38 turn ~35",
+    moves: "lift r.foot, r.heel on floor, r.hip ~30 out 36 turn ~40",
     show: "r.hip",
-    view: "15 30",
+    view: "8 45",
     arrows: "r.knee",
   },
   "supine-leg-roll": {
@@ -27,17 +27,17 @@ export default {
   },
   "isometric-hip-abduction": {
     start: "supine, hip ~20 out 4, knee 38, heel on floor",
-    props: "loop thigh, bolster under knee",
+    props: "kneeLoop thigh, bolster under knee",
     show: "outerHip",
     view: "35 35",
     arrows: "knee push out",
   },
   "supine-clam-with-band": {
-    start: "hook-lying, hip out -2",
-    moves: "lift foot, heel on floor, hip ~40 out 26 turn ~28",
-    props: "loop thigh",
+    start: "hook-lying, hip out 0",
+    moves: "lift foot, heel on floor, hip ~38 out 26 turn ~26, ankle turn 10",
+    props: "kneeLoop thigh",
     show: "outerHip",
-    view: "12 30",
+    view: "8 50",
     arrows: "knee",
   },
   "isometric-hip-extension": {
@@ -46,11 +46,11 @@ export default {
     arrows: "r.shin push down",
   },
   "supine-leg-lengthening": {
-    start: "supine, ankle 5, knee 0, heel slides floor, pelvis side -11",
-    moves: "pelvis side 11, knee 0",
+    start: "supine, ankle 5, knee 0, heel on floor, pelvis side -14",
+    moves: "pelvis side 14, knee 0, slide r.heel ahead 4, slide l.heel back 4",
     show: "hip",
     view: "90 75",
-    arrows: "heel",
+    arrows: "r.heel",
   },
   "prone-heel-squeeze": {
     start: "prone, hip 5 out 14, knee 90, ankle 0",

@@ -33,7 +33,7 @@ export default {
   },
   "hip-extension-leaning-on-a-table": {
     start:
-      "standing, body 75, hip 82, knee 12, shoulder ~80, elbow ~90 turn -80, hand flat, forearm on table",
+      "standing, body 75, hip 82, knee 12, shoulder ~80, elbow ~90 turn -80, hand flat, elbow on table, hand on table, wrist ~0",
     moves: "lift r.foot, r.hip 0, r.knee 0, l.knee 12",
     show: "r.glutes",
   },
@@ -45,9 +45,11 @@ export default {
     arrows: "l.ankle",
   },
   "supported-single-leg-deadlift": {
-    start: "standing, l.shoulder ~25 out ~20, l.hand on chairBack, lift l.foot, l.hip -5, l.knee 25",
+    start:
+      "standing, l.shoulder ~20 out ~35, l.elbow ~25, l.hand on chairBack, lift l.foot, l.hip -5, l.knee 25",
     moves: "body 58, r.hip ~68, r.knee 15, l.hip 0, l.knee 5, r.shoulder 58",
     show: "r.glutes, r.hamstrings",
+    view: "72 8",
     arrows: "l.ankle",
   },
   "kickstand-deadlift": {

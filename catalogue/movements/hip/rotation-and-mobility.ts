@@ -6,12 +6,12 @@ export default {
     moves: ["r.hip turn -35", "r.hip turn 40"],
     play: "cycle",
     show: "r.hip",
-    view: "160 25",
+    view: "148 14",
     arrows: "r.ankle",
     still: 1,
   },
   "seated-hip-rotation": {
-    start: "sitting, lift r.foot, r.hip 94, r.knee 92",
+    start: "sitting, arm down, lift r.foot, r.hip 94 out 8, r.knee 85, l.hip out 12",
     moves: ["r.hip turn -32", "r.hip turn 30"],
     play: "cycle",
     show: "r.hip",
@@ -20,10 +20,10 @@ export default {
     still: 1,
   },
   "reverse-clamshell": {
-    start: "side-lying, l.hip 35, l.knee 90, r.hip 35 out -6, r.knee 90",
+    start: "side-lying, l.hip 35, l.knee 90, r.hip 35 out -8 turn 6, r.knee 90",
     moves: "r.hip turn -38",
     show: "r.outerHip",
-    view: "55 20",
+    view: "25 25",
     arrows: "r.ankle",
   },
   "seated-hip-internal-rotation-with-band": {
@@ -43,11 +43,11 @@ export default {
     arrows: "r.ankle",
   },
   "90-90-hip-switch": {
-    start: "floor-sitting, lift foot, hip out 22, heel slides floor",
+    start: "floor-sitting, lift foot, hip out 22, ankle 0, toes 0, heel on floor",
     moves: [
-      "r.hip ~70 out 55 turn 55, l.hip ~75 out -12 turn -45, knee 95, pelvis turn 20",
+      "r.hip ~70 out 58 turn 58, l.hip ~65 out -10 turn -48, knee ~95, pelvis turn 25, ankle 0",
       "start",
-      "l.hip ~70 out 55 turn 55, r.hip ~75 out -12 turn -45, knee 95, pelvis turn -20",
+      "l.hip ~70 out 58 turn 58, r.hip ~65 out -10 turn -48, knee ~95, pelvis turn -25, ankle 0",
     ],
     play: "cycle",
     show: "hip",
@@ -56,17 +56,18 @@ export default {
     still: 1,
   },
   "forward-and-back-leg-swing": {
-    start: "standing, l.hand on wallLeft, lift r.foot, r.hip -25 out 4, r.knee 15, r.ankle 5, body 3",
+    start:
+      "standing, l.hand on wallLeft, r.arm hips, lift r.foot, r.hip -25 out 4, r.knee 15, r.ankle 5, body 3",
     moves: "r.hip 50, r.knee 8, body 0, quick",
     show: "r.hip",
     view: "70 8",
     arrows: "r.ankle",
   },
   "side-to-side-leg-swing": {
-    start: "standing, hand on wall, lift r.foot, r.hip 15 out 38, r.knee 5, body side 0",
-    moves: "r.hip 22 out -25, body side 0, quick",
+    start: "standing, hand on wall, lift r.foot, r.hip 14 out 38, r.knee 5, body side 0",
+    moves: "r.hip 20 out -28, body side 0, quick",
     show: "r.hip",
-    view: "125 12",
+    view: "168 8",
     arrows: "r.ankle",
   },
   "standing-hip-circles": {
@@ -87,18 +88,19 @@ export default {
   },
   "foam-roll-outer-thigh": {
     start:
-      "side-lying-right, lift r.flank, lift r.hip, lift head, lift leg, body side -12, neck side 0, r.blade ahead 0, r.shoulder 0 out ~75, r.elbow 90, r.forearm on floor, r.hand fist, r.hip 0 out -8, r.knee 0, r.thigh slides floor up 15, l.hip ~55 out ~0 turn ~50, l.knee ~85, l.foot on floor",
-    moves: "move pelvis right 14, r.knee 0",
-    props: "foamRoller under r.thigh",
+      "side-lying-right, lift r.flank, lift r.hip, lift head, lift leg, body side -12, neck side 0, r.blade ahead 0, r.shoulder 0 out ~68, r.elbow 90, r.forearm on floor, r.hand fist, r.hip 0 out -4, r.knee 0, r.thigh slides floor up 15, l.hip ~45 out ~0 turn ~55, l.knee ~80, l.foot on floor",
+    moves: "move pelvis left 17, r.knee 0, r.hip 0 out -4",
+    props: "foamRoller under r.thigh left 8 fixed size 7.5",
     show: "r.outerThigh",
+    view: "-10 12",
     arrows: "pelvis",
   },
   "hip-airplane": {
     start:
       "standing, body 68, r.hip ~76, r.knee 12, lift l.foot, l.hip 0, l.knee 5, r.shoulder ~110, r.hand on chairBack, l.arm hips",
-    moves: "body turn -40, r.knee 12",
+    moves: "pelvis turn -28, lumbar turn -15, thoracic turn -35, r.knee 12, l.hip out 5",
     show: "r.glutes",
-    view: "-60 12",
+    view: "-75 12",
     arrows: "l.hip",
   },
 } satisfies Movements;

@@ -11,7 +11,7 @@ export default {
   "pelvic-floor-with-breathing": {
     start: "side-lying, hip 45, knee 80, r.hip out 4, r.hand on belly, belly 1, pelvicFloor -0.4",
     moves: "belly -0.4, pelvicFloor 0.8, slow",
-    props: "softPad knee",
+    props: "softPad knee size 7",
     show: "pelvicFloor",
     arrows: "none",
   },
@@ -31,12 +31,13 @@ export default {
     start: "standing",
     moves: [
       "pelvicFloor 1",
-      "r.shoulder 108 out -28 turn -70, r.elbow 110, neck 18 turn 20, thoracic 6",
+      "r.shoulder 100 out -25 turn -75, r.elbow 100, neck 22 turn 15, thoracic 6",
       "thoracic 14, belly -0.7, quick",
     ],
     show: "pelvicFloor",
-    view: "quarter",
+    view: "65 8",
     arrows: "none",
+    still: 3,
   },
   "pelvic-floor-lift-when-standing-up": {
     start: "sitting, knee 98, arm crossed",
@@ -66,9 +67,10 @@ export default {
     show: "pelvicFloor",
   },
   "pelvic-floor-with-heel-bounces": {
-    start: "standing, knee 10, hip 6, pelvicFloor 0.6",
+    start: "standing, arm hips, knee 10, hip 6, pelvicFloor 0.6",
     moves: "lift heel, ankle -25, knee 5, pelvicFloor 0.8, quick",
     show: "pelvicFloor",
+    view: "70 7",
     arrows: "r.heel",
   },
 } satisfies Movements;

@@ -6,13 +6,13 @@ export default {
     moves: "belly 1, pelvicFloor -1, slow",
     props: "bolster under knee",
     show: "pelvicFloor",
-    arrows: "belly push up",
+    arrows: "none",
   },
   "happy-baby": {
-    start: "tabletop, hip 130 out 26, knee 85, ankle 5, hand on shin",
+    start: "tabletop, hip 140 out 24, knee 66, ankle 5, hand on shin, hand cup",
     moves: "pelvicFloor -1, belly 0.8, slow",
     show: "pelvicFloor",
-    view: "65 18",
+    view: "108 14",
     arrows: "none",
   },
   "reclined-butterfly": {
@@ -33,11 +33,11 @@ export default {
     arrows: "none",
   },
   "pelvic-floor-release-on-a-towel-roll": {
-    start: "sitting, pelvis on chair up 4, hip out 14, pelvis -10, lumbar 10, body -4",
+    start: "sitting, pelvis on chair up 4, hip out 16, arm hips, pelvis -10, lumbar 10, body -4",
     moves: "pelvis 10, lumbar -6, body 8, pelvicFloor -1, slow",
-    props: "towelRoll under pelvis ahead 6 size 4",
+    props: "towelPad pelvis down 10 ahead 14 fixed size 4",
     show: "pelvicFloor",
-    view: "25 15",
+    view: "10 15",
     arrows: "chest",
   },
 } satisfies Movements;
