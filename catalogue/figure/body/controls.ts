@@ -72,6 +72,7 @@ const paired: Ranges = {
   ...Object.fromEntries(
     fingers.flatMap((finger) => [
       [finger, [-45, 95]],
+      [`${finger}.side`, [-30, 30]],
       [`${finger}.mid`, [-5, 110]],
       [`${finger}.tip`, [-10, 85]],
     ]),

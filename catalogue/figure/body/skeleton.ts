@@ -58,7 +58,7 @@ const digits: BoneData[] = [
   ["thumb3", "thumb2", [0, -3.1, 0], [["thumb.tip", X, 1]]],
   ...fingers.flatMap((finger, place): BoneData[] => [
     [`${finger}1`, "hand", [2.85 - place * 1.9, [-8.7, -9, -8.7, -8]![place]!, 0],
-      [["spread", Z, 17 - place * 13], [finger, X, 1]]],
+      [["spread", Z, 17 - place * 13], [`${finger}.side`, Z, 1], [finger, X, 1]]],
     [`${finger}2`, `${finger}1`, [0, -fingerLengths[finger] * 0.47, 0], [[`${finger}.mid`, X, 1]]],
     [`${finger}3`, `${finger}2`, [0, -fingerLengths[finger] * 0.3, 0], [[`${finger}.tip`, X, 1]]],
   ]),

@@ -180,6 +180,17 @@ const props: Record<string, [equipment: Equipment | null, draw: Drawer]> = {
       });
     },
   ],
+  hammer: [
+    "weight",
+    each((held, point) => {
+      const { camera, size = 20 } = held;
+      const head = add(point, axisOf(held, 0, [size, 0, 0]));
+      const butt = add(point, axisOf(held, 0, [-6 * Math.sign(size), 0, 0]));
+      const across = axisOf(held, 0, [0, 5, 0]);
+      const iron = cylinder(camera, subtract(head, across), add(head, across), 2.2, colours.iron);
+      return [layer(point, [...cylinder(camera, butt, head, 1.3, "#a9773f"), ...iron], 0)];
+    }),
+  ],
   ankleWeight: [
     "ankle_weight",
     each((held, _, index) => {
