@@ -2,11 +2,13 @@ import type { Movements } from "../../figure/movement";
 
 export default {
   "diaphragmatic-breathing": {
-    start: "hook-lying, r.hand on belly, l.hand on chest, hand flat, belly -0.6",
+    start:
+      "hook-lying, r.hand on belly ahead 3, l.shoulder ~0 out ~35 turn ~-60, l.elbow ~115, l.hand on chest, hand flat, belly -0.6",
     moves: "belly 1, slow",
     show: "diaphragm",
+    view: "85 30",
     zoom: "trunk",
-    arrows: "belly push up",
+    arrows: "belly push up up 32",
   },
   "pursed-lip-breathing": {
     start: "sitting, ribs 0.8, belly 0.6",
@@ -17,12 +19,12 @@ export default {
     arrows: "chin push ahead ahead 16 up 3",
   },
   "lateral-costal-breathing": {
-    start: "sitting, shoulder ~-15 out ~45 turn ~-50, elbow ~115, hand on ribs, hand flat, ribs -0.6",
+    start: "sitting, shoulder ~-25 out ~35 turn ~-40, elbow ~110, hand on ribs down 5, hand flat, ribs -0.6",
     moves: "ribs 1, slow",
     show: "ribs",
     view: "front",
     zoom: "upper",
-    arrows: "ribs push out out 38",
+    arrows: "ribs push out out 24 down 18",
   },
   huffing: {
     start: "sitting, ribs 0.7, belly 0.7, l.hand on belly",
@@ -33,21 +35,19 @@ export default {
     arrows: "chin push ahead ahead 20 up 3",
   },
   "supported-cough": {
-    start: "sitting, ribs 0.8, r.hand on belly ahead 17 up 8, l.hand on belly ahead 17, hand flat",
-    moves:
-      "ribs -0.7, jaw 0.7, thoracic 14, body 6, r.hand on belly ahead 14 up 8, l.hand on belly ahead 14, quick",
-    props: "softPad belly ahead 15 up 4 size 12",
-    view: "60 8",
+    start: "sitting, ribs 0.8, r.hand on belly ahead 9 up 4, l.hand on belly ahead 9 down 4, hand flat",
+    moves: "ribs -0.7, jaw 0.7, thoracic 14, body 4, quick",
+    props: "softPad belly ahead 9 up 3 right 2 size 12",
+    view: "35 8",
     zoom: "upper",
-    arrows: "r.hand push back ahead 20",
+    arrows: "r.hand push back ahead 32",
   },
   "forward-lean-recovery-breathing": {
     start:
-      "sitting, hip out 16, body 35, thoracic 12, shoulder ~45 out ~5, elbow ~80 turn ~-20, forearm on thigh ahead 8, belly 1, ribs 0.5",
+      "sitting, hip out 16, body 35, thoracic 12, neck -15, shoulder ~45 out ~5, elbow ~80 turn ~-20, forearm on thigh ahead 8, belly 1, ribs 0.5",
     moves: "belly -0.4, ribs -0.5, lips 1, slow",
-    show: "diaphragm",
     view: "70 8",
-    arrows: "none",
+    arrows: "chin push ahead ahead 20",
   },
   "deep-breathing-with-arm-raise": {
     start: "sitting, arm down, ribs -0.5",

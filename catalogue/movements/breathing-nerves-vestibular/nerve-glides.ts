@@ -10,12 +10,12 @@ export default {
     arrows: "r.hand, crown",
   },
   "ulnar-nerve-glide": {
-    start: "standing, r.shoulder 0 out 72 turn 85, r.elbow 5 turn -60, r.hand flat",
-    moves: "r.elbow 138 turn -85, r.wrist -60, neck side 22",
+    start: "standing, r.shoulder 0 out 78 turn 85, r.elbow 5 turn -60, r.hand flat",
+    moves: "r.elbow 132 turn -85, r.wrist -45, neck side 25",
     show: "r.elbow",
     view: "front",
     zoom: "upper",
-    arrows: "r.hand",
+    arrows: "r.hand, crown",
   },
   "sciatic-nerve-glide": {
     start: "sitting, lumbar 12, thoracic 16, body -8, neck 30",
@@ -43,12 +43,14 @@ export default {
     arrows: "r.heel, crown",
   },
   "carpal-tunnel-nerve-glide": {
-    start: "sitting, body 12, r.shoulder ~55 out 5, r.elbow 125 turn 0, r.elbow on table, r.hand fist",
-    moves: ["r.hand flat", "r.wrist -55, r.hand spread"],
+    start:
+      "sitting, body 4, tuck 0.5, r.shoulder ~58 out 22, r.elbow 114 turn -65, r.elbow on table, l.arm down, r.hand fist",
+    moves: ["r.hand flat", "r.wrist -48, r.hand spread"],
     play: "sequence",
+    props: "table r.elbow ahead 6",
     show: "r.wrist",
-    view: "15 8",
-    zoom: "r.elbow r.middle r.hand r.thumb",
-    arrows: "r.middle",
+    view: "82 10",
+    zoom: "r.elbow r.middle r.hand head belly",
+    arrows: "none",
   },
 } satisfies Movements;

@@ -4,9 +4,9 @@ export default {
   "gaze-stabilisation": {
     start: "sitting, r.shoulder 100 out -15, r.elbow 15 turn 0, r.hand thumbUp, neck turn -25, eyes side 0.9",
     moves: "neck turn 25, eyes side -0.9",
-    view: "35 5",
+    view: "-42 5",
     zoom: "head chest r.hand r.thumb",
-    arrows: "nose up 18",
+    arrows: "nose up 17 ahead 8",
   },
   "brandt-daroff-exercise": {
     start: "sitting-bed, neck turn -45",
@@ -30,15 +30,15 @@ export default {
       "step l.foot ahead 35",
     ],
     play: "once",
-    props: "wallLeft left 55 ahead 55",
+    props: "wallLeft left 55 pelvis left 55 ahead 110",
     view: "50 8",
-    arrows: "nose",
+    arrows: "nose ahead 35",
     still: 1,
   },
   "vertical-gaze-stabilisation": {
     start: "sitting, r.shoulder 100 out -15, r.elbow 15 turn 0, r.hand thumbUp, neck -18, eyes up -1",
     moves: "neck 18, eyes up 1",
-    view: "60 5",
+    view: "-55 5",
     zoom: "head chest r.hand r.thumb",
     arrows: "nose",
   },
@@ -48,7 +48,7 @@ export default {
     play: "slow-back",
     view: "0 10",
     zoom: "head chest r.hand r.thumb",
-    arrows: "r.hand",
+    arrows: "r.hand down 13",
   },
   "gaze-shifts-between-two-targets": {
     start: "sitting, shoulder 92 out 8, elbow 20 turn 0, hand thumbUp",
@@ -65,8 +65,8 @@ export default {
     still: 2,
   },
   "seated-bending-habituation": {
-    start: "sitting, hip out 12",
-    moves: "body 42, lumbar 18, thoracic 18, neck 20",
+    start: "sitting, hip out 12, hand on thigh ahead 10",
+    moves: "body 36, lumbar 14, thoracic 16, neck 25",
     arrows: "crown",
   },
 } satisfies Movements;

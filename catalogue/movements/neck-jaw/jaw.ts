@@ -7,7 +7,7 @@ export default {
     show: "jaw",
     view: "35 3",
     zoom: "face",
-    arrows: "chin",
+    arrows: "chin push down ahead 6 left 8",
   },
   "isometric-jaw-resistance": {
     start:
@@ -36,13 +36,14 @@ export default {
     arrows: "chin push ahead ahead 10",
   },
   "assisted-jaw-opening-stretch": {
-    start: "sitting, jaw 0.6, l.shoulder ~35 out ~5, l.elbow ~135, l.hand cup, l.index on chin down 1",
-    moves: "jaw 1, l.index on chin down 3",
+    start:
+      "sitting, jaw 0.6, l.shoulder ~35 out ~-10, l.elbow ~135 turn 50, l.wrist 10 side 0, l.hand grip, l.index 40 mid 50 tip 20, l.index on chin up 1",
+    moves: "jaw 1, l.elbow turn 50, l.wrist 10 side 0, l.index on chin down 2 back 1",
     play: "hold",
     show: "jaw",
     view: "45 3",
     zoom: "head",
-    arrows: "chin push down ahead 8 left 8",
+    arrows: "chin push down ahead 10 left 12 up 5",
   },
   "resisted-jaw-opening": {
     start: "sitting, r.shoulder ~35 out ~0, r.elbow ~135 turn ~60, r.grip on chin down 4 back 2, r.hand fist",
@@ -53,12 +54,13 @@ export default {
     arrows: "chin push down ahead 10 left 5",
   },
   "masseter-self-massage": {
-    start: "sitting, shoulder ~40 out ~20, elbow ~135, middle on cheek up 2",
-    moves: "jaw 0.6, middle on cheek down 3 back 2, slow",
+    start: "sitting, shoulder ~40 out ~10, elbow ~135 turn 0, wrist 0 side 0, middle on cheek up 3 out 1",
+    moves:
+      "jaw 0.6, shoulder ~32 out ~10, elbow ~138 turn 0, wrist 0 side 0, middle on cheek down 2 out 1, slow",
     show: "jaw",
-    view: "20 3",
+    view: "front",
     zoom: "head",
-    arrows: "r.middle",
+    arrows: "cheek push down out 17",
   },
   "cheek-puff-and-release": {
     start: "sitting",

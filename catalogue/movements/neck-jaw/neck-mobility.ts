@@ -43,10 +43,11 @@ export default {
   },
   "towel-assisted-neck-rotation": {
     start:
-      "sitting, l.hand on chest ahead 4 right 5, l.hand grip, r.hand on nose ahead 10 left 8 down 3, r.hand grip",
-    moves: "neck turn 55, r.hand on nose ahead 3 right 12 down 2, r.hand grip",
-    props: "strap l.hand neck right 5 neck back 5 neck left 6 up 2 l.cheek left 3 up 1 r.hand",
-    view: "10 8",
+      "sitting, l.hand on chest ahead 3 right 6 down 6, l.hand grip, r.shoulder ~70 out ~0, r.elbow ~110, r.hand on nose ahead 10 right 4 down 4, r.hand grip",
+    moves:
+      "neck turn 50, r.shoulder ~70 out ~30, r.elbow ~120, r.hand on nose ahead 2 right 12 down 3, r.hand grip",
+    props: "strap l.hand l.hand up 22 back 11 right 2 neck nose back 7 left 7 down 2 r.hand size 2.6",
+    view: "-12 8",
     zoom: "head chest elbow",
     arrows: "nose up 17",
   },

@@ -13,11 +13,11 @@ export default {
   },
   "levator-scapulae-stretch": {
     start:
-      "sitting, r.arm down, r.hand grip, neck turn -45, l.shoulder ~120 out ~30 turn ~0, l.elbow ~100, l.hand on crown back 3",
-    moves: "neck 38 side -15",
+      "sitting, r.arm down, r.hand grip, neck turn -45, l.shoulder ~135 out ~45 turn ~-10, l.elbow ~100 turn 40, l.hand on crown back 3 right 2",
+    moves: "neck 35 side -15",
     play: "hold",
     show: "r.trapezius, neckBack",
-    view: "25 12",
+    view: "-5 10",
     zoom: "upper",
     arrows: "crown",
   },
@@ -59,7 +59,7 @@ export default {
   "suboccipital-ball-release": {
     start: "hook-lying, lift head, neck 10, nod -8",
     moves: "nod 12",
-    props: "ball head down 10 ahead 4 fixed size 4.5",
+    props: "ball head down 9 ahead 5 left 7 fixed size 4.5",
     show: "neckBack",
     zoom: "head chest",
     arrows: "nose",
@@ -68,7 +68,8 @@ export default {
     start:
       "sitting, r.hand on belly left 8 ahead 5, l.shoulder ~-35 out ~20 turn ~-70, l.elbow ~70, l.backOfHand on lowBack left 12 back 3, hand grip",
     moves: "neck side 28",
-    props: "strap r.hand r.collarbone ahead 8 up 2 r.collarbone up 9 back 2 r.collarbone back 11 up 2 l.hand",
+    props:
+      "strap r.hand r.hand right 17 up 30 back 5 r.hand right 17 up 39 back 15 r.hand right 17 up 33 back 28 l.hand",
     view: "10 8",
     zoom: "upper",
     arrows: "crown",

@@ -20,20 +20,22 @@ export default {
     still: 1,
   },
   "upper-back-rounding-stretch": {
-    start: "sitting, shoulder 65 out -8 turn -40, elbow 45, hand cup",
-    moves: "shoulder 105 out -16, elbow 5, blade ahead 6, thoracic 35, body -10, neck 22",
+    start:
+      "sitting, lift pelvis, buttock on chair, shoulder 55 out -4 turn -50, elbow 60 turn 20, wrist 25, hand cup",
+    moves: "shoulder 105 out -14, elbow 8, blade ahead 6, thoracic 35, body -10, neck 22",
     play: "hold",
     show: "upperBack",
     view: "100 10",
     arrows: "r.hand, midBack",
   },
   "seated-curl-and-open": {
-    start: "sitting, arm behindHead, thoracic -10",
-    moves: "thoracic 35, neck 15, shoulder ~110 out ~10 turn ~0, elbow ~130, hand on head out 5",
+    start:
+      "sitting, lift pelvis, buttock on chair, shoulder ~105 out ~80 turn ~-10, elbow ~140, fingers on temple back 4 down 2, thoracic -10",
+    moves: "thoracic 35, neck 15, shoulder ~100 out ~5 turn ~0, elbow ~140, fingers on temple down 1",
     show: "upperBack",
-    view: "65 10",
+    view: "125 10",
     zoom: "upper",
-    arrows: "r.elbow",
+    arrows: "crown",
   },
   "childs-pose-with-side-reach": {
     start:
@@ -53,23 +55,23 @@ export default {
     arrows: "r.hand",
   },
   "upper-back-ball-release": {
-    start: "standing, body -5, hip 6, knee 8, upperBack slides wallBehind ahead 7, r.hand on l.shoulder",
-    moves: "knee 40, hip ~28",
-    props: "ball upperBack back 12 right 5 size 4",
+    start: "standing, body -3, knee 8, move pelvis back 10, r.hand on l.shoulder",
+    moves: "knee 42, body -3, move upperBack back 0",
+    props: "ball upperBack back 12 right 5 size 4.5, wallBehind upperBack back 17",
     show: "r.blade",
-    view: "92 5",
-    arrows: "chest",
+    view: "side",
+    arrows: "chest ahead 35",
   },
   "sphinx-upper-back-wave": {
     start: "prone-forearms, thoracic 18, lumbar ~-32, blade ahead 5, neck 35",
-    moves: "thoracic -18, lumbar ~-18, blade ahead -2, neck -20",
+    moves: "thoracic -18, lumbar ~-18, blade ahead -2, neck -38",
     show: "upperBack",
     arrows: "crown",
   },
   "mermaid-stretch": {
     start:
-      "long-sitting, lift leg, r.hip 75 out 35 turn -45, r.knee 130, l.hip 85 out 35 turn 70, l.knee 125, knee rests floor, ankle -40, body side -8, l.shoulder ~0 out ~35, l.hand on floor, r.arm low",
-    moves: "r.shoulder 0 out 160 turn 80, r.elbow 30, thoracic side -22, lumbar side -14",
+      "long-sitting, lift leg, body 0, r.hip ~78 out 35 turn ~-42, r.knee 125, l.hip ~90 out 35 turn ~70, l.knee 125, l.knee on floor up 1, r.knee on floor up 7, r.ankle on floor up 2, ankle -40, toes 0, body side ~-10, lumbar side ~-10, l.shoulder ~0 out ~40, l.hand on floor, r.arm low, r.shoulder out 55 turn 60",
+    moves: "r.shoulder 0 out 160 turn 80, r.elbow 30, thoracic side -24, lumbar side -14, l.elbow ~50",
     play: "hold",
     show: "r.ribs",
     view: "0 14",

@@ -2,9 +2,11 @@ import type { Movements } from "../../figure/movement";
 
 export default {
   "thoracic-extension-over-chair": {
-    start: "sitting, body -6, shoulder ~115 out ~35 turn ~0, elbow ~125, hand on head out 3, hand flat",
-    moves: "thoracic -28, body -6, neck -8",
+    start:
+      "sitting, body -3, shoulder ~105 out ~45 turn ~-10, elbow ~135, hand on head out 3 down 2, hand flat",
+    moves: "thoracic -28, body -3, neck -8",
     show: "upperBack",
+    view: "105 8",
     arrows: "r.elbow",
   },
   "foam-roller-thoracic-extension": {
@@ -13,19 +15,20 @@ export default {
     show: "upperBack",
   },
   "seated-breastbone-lift": {
-    start: "sitting, thoracic 22, lumbar 8, body -8, neck -12, blade ahead 3",
+    start: "sitting, lift pelvis, buttock on chair, thoracic 22, lumbar 8, body -8, neck -12, blade ahead 3",
     moves: "thoracic -12, lumbar -4, body 6, neck 6, blade ahead -2",
     play: "hold",
     show: "upperBack",
+    view: "112 7",
     zoom: "trunk",
     arrows: "chest push up ahead 22",
   },
   "upper-back-rest-over-a-towel": {
     start:
-      "hook-lying, lift upperBack, upperBack on floor up 5, thoracic -16, head rests floor, shoulder -12 out 80 turn 70, elbow 5, hand rests floor",
-    props: "towelRoll under chest size 4",
+      "hook-lying, lift upperBack, upperBack on floor up 6, thoracic -16, head rests floor, shoulder -10 out 82 turn 85, elbow 5 turn 0, wrist 0, backOfHand rests floor",
+    props: "towelRoll under chest ahead 3 right 10 size 4",
     show: "chest",
-    view: "80 14",
+    view: "55 22",
     arrows: "chest push down up 28",
   },
   "wall-chest-drop": {
@@ -44,7 +47,7 @@ export default {
   },
   "kneeling-elbows-on-chair-stretch": {
     start: "kneeling, body 62, hip ~65, shoulder ~105 out -4, elbow 70, hand flat, elbow on chair",
-    moves: "shoulder ~170, body ~88, hip ~105, thoracic -12, elbow 115",
+    moves: "shoulder ~165, body ~84, hip ~105, thoracic -12, elbow 135",
     play: "hold",
     show: "upperBack, lats",
     arrows: "upperBack",
@@ -61,7 +64,7 @@ export default {
     moves: "upperBack slides wallBehind, thoracic -4, tuck 1, neck -4, blade ahead -1",
     play: "hold",
     show: "upperBack",
-    arrows: "crown push up ahead 22",
+    arrows: "crown push up ahead 42 down 6",
   },
   "upper-back-foam-rolling": {
     start:
@@ -73,8 +76,8 @@ export default {
   },
   "gym-ball-back-drape": {
     start:
-      "hook-lying, lift pelvis, lift head, lift upperBack, midBack on gymBall, hip 20, knee 85, thoracic 10, neck 20, arm crossed",
-    moves: "thoracic -26, lumbar -14, neck -25, hip 5, shoulder 165 out 10 turn 0, elbow 10",
+      "hook-lying, lift pelvis, lift head, lift upperBack, midBack on gymBall, hip 20, knee 85, thoracic 10, neck 20, shoulder 60, elbow 10",
+    moves: "thoracic -32, lumbar -16, neck -42, hip 2, shoulder 155, elbow 10",
     play: "hold",
     show: "upperBack",
     arrows: "r.hand",

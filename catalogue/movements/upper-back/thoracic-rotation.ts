@@ -15,15 +15,16 @@ export default {
   "thread-the-needle": {
     start: "all-fours",
     moves: [
-      "lift r.hand, r.shoulder 70 out -20 turn -40, r.elbow 70, r.wrist 0",
-      "r.shoulder 85 out -40 turn -70, r.elbow 10 turn 0, thoracic 10 turn -45, lumbar turn -12, l.elbow ~90, body ~18, neck turn -25",
+      "lift r.hand, r.shoulder 60 out -15 turn -40, r.elbow 65, r.wrist 0, thoracic turn -15, l.elbow ~45, body ~2",
+      "r.shoulder ~80 out ~-15 turn -70, r.elbow 10 turn 0, r.backOfHand slides floor, thoracic 6 turn -45, lumbar turn -12, l.elbow ~75, body ~12, neck -15 turn -25",
     ],
     show: "upperBack",
-    view: "20 18",
+    view: "35 18",
     arrows: "r.hand",
   },
   "seated-trunk-rotation": {
-    start: "sitting, arm crossed",
+    start:
+      "sitting, shoulder ~25 out ~0 turn ~-75, elbow ~115, wrist 15 side 0, hand on other.collarbone down 7 ahead 1, hand flat",
     moves: [
       "thoracic turn 42, lumbar turn 8, neck turn 12",
       "thoracic turn -42, lumbar turn -8, neck turn -12",
@@ -31,21 +32,23 @@ export default {
     play: "cycle",
     show: "obliques",
     view: "0 14",
-    arrows: "nose up 20",
+    zoom: "crown knee",
+    arrows: "nose up 19",
     still: 1,
   },
   "rib-roll": {
-    start: "side-lying, l.hip 10, l.knee 20, r.hip 85 out -8, r.knee 90, r.hand on l.ribs ahead 5 up 6",
-    moves: "lift l.flank, thoracic turn 50, lumbar turn 12, neck turn 15, l.shoulder out 50",
+    start:
+      "side-lying, l.hip 10, l.knee 20, r.hip 85 out -8, r.knee 90, l.shoulder 88 out 0, l.elbow 5, r.hand on l.ribs ahead 5 up 6",
+    moves: "lift l.flank, thoracic turn 58, lumbar turn 15, neck turn 15, l.shoulder out 65",
     props: "bolster under r.knee",
-    show: "r.ribs",
-    view: "-30 35",
+    show: "r.chest",
+    view: "-50 30",
     arrows: "r.shoulder",
   },
   "seated-bow-and-arrow": {
-    start: "sitting, arm forward, hand fist",
+    start: "sitting, arm forward, r.shoulder turn -80, r.elbow turn 50, hand fist",
     moves:
-      "thoracic turn 40, lumbar turn 6, r.shoulder 85 out 85 turn 0, r.elbow 135, l.shoulder out 42, l.blade ahead 4",
+      "thoracic turn 40, lumbar turn 6, r.shoulder 85 out 85 turn -80, r.elbow 135, l.shoulder out 42, l.blade ahead 4",
     show: "upperBack",
     view: "105 18",
     zoom: "upper",
@@ -53,22 +56,22 @@ export default {
   },
   "heel-sit-thoracic-rotation": {
     start:
-      "all-fours, lift hand, knee 145, hip ~125, l.shoulder ~110, l.elbow 75 turn -80, l.forearm on floor, r.arm behindHead, thoracic turn -10",
-    moves: "thoracic turn 48, neck turn 15",
+      "all-fours, lift hand, knee 135, hip ~125, instep on floor up 1.5, l.shoulder ~105, l.elbow ~75 turn -80, l.wrist 0, l.forearm on floor, r.arm behindHead, thoracic turn 0, neck -10",
+    moves: "thoracic turn 55, lumbar turn 10, neck turn 15",
     show: "upperBack",
-    view: "50 18",
-    arrows: "r.elbow",
+    view: "62 10",
+    arrows: "r.elbow ahead 26 up 14",
   },
   "side-lying-windmill": {
     start:
       "side-lying, l.hip 10, l.knee 20, r.hip 85 out -8, r.knee 90, l.shoulder 88 out 0, l.elbow 0, r.arm forward, r.shoulder out -28, hand flat",
     moves: [
       "r.shoulder 172 out -5, thoracic turn 15",
-      "lift l.flank, r.shoulder 175 out 85, thoracic turn 55, lumbar turn 15, neck turn 25, l.shoulder out 65",
+      "lift l.flank, r.shoulder 180 out 85, thoracic turn 62, lumbar turn 24, neck turn 10, l.shoulder out 80",
     ],
     props: "bolster under r.knee",
     show: "r.chest",
-    view: "0 55",
+    view: "-40 40",
     arrows: "r.hand",
     still: 1,
   },
@@ -81,13 +84,14 @@ export default {
     arrows: "r.hand",
   },
   "bent-over-stick-rotation": {
-    start: "standing, hip 55 out 8, knee 20, arm crossed",
+    start:
+      "standing, hip 60 out 8, knee 20, shoulder ~25 out ~0 turn ~-75, elbow ~115, wrist 15 side 0, hand on other.collarbone down 7 ahead 1, hand flat",
     moves: ["thoracic turn 45, lumbar turn 10", "thoracic turn -45, lumbar turn -10"],
     play: "cycle",
     props: "stick collarbone size 45",
     show: "upperBack",
-    view: "20 15",
-    arrows: "r.shoulder",
+    view: "35 15",
+    arrows: "r.elbow",
     still: 1,
   },
   "band-thoracic-rotation": {
