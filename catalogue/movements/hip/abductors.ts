@@ -62,8 +62,8 @@ export default {
   },
   "hip-hitch": {
     start:
-      "standing, lift l.foot, r.foot on floor up 18, l.hip 4 out 4, l.knee 0, l.ankle 5, r.knee 0, pelvis side -14, r.hand on wallRight, l.arm hips",
-    moves: "pelvis side 7, r.knee 0, l.knee 0, l.hip out 6",
+      "standing, lift l.foot, r.foot on floor up 18, l.hip 4 out 4, l.knee 0, l.ankle 0, r.knee 0, pelvis side -19, r.hand on wallRight, l.arm hips",
+    moves: "pelvis side 9, r.knee 0, l.knee 0, l.hip out 4",
     props: "step r.heel right 15",
     show: "r.outerHip",
     view: "front",

@@ -55,7 +55,7 @@ export default {
     arrows: "pelvis",
   },
   "sliding-hip-adduction": {
-    start: "standing, l.shoulder ~10 out ~30, l.hand on counter, r.arm hips",
+    start: "standing, l.shoulder 5 out 42, l.elbow ~10, l.hand on counter, r.arm hips",
     moves:
       "slide r.foot right 45, r.knee 0, l.knee ~45, body 14 side 0 turn 0, lumbar side 0, thoracic side 0, over l.foot",
     props: "cloth r.foot size 17",

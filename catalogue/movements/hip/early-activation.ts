@@ -34,10 +34,10 @@ export default {
   },
   "supine-clam-with-band": {
     start: "hook-lying, hip out 0",
-    moves: "lift foot, heel on floor, hip ~38 out 26 turn ~26, ankle turn 10",
+    moves: "lift foot, heel on floor, hip ~34 out 32 turn ~32, ankle turn 14",
     props: "kneeLoop thigh",
     show: "outerHip",
-    view: "8 50",
+    view: "9 48",
     arrows: "knee",
   },
   "isometric-hip-extension": {

@@ -10,16 +10,16 @@ export default {
   },
   "figure-four-stretch": {
     start: "hook-lying, lift r.foot, r.hip ~85 out ~30 turn ~60, r.knee ~95, r.ankle on l.thigh",
-    moves: "lift l.foot, l.hip 104, l.knee 95, r.hip ~115 out ~35, hand on l.backOfThigh",
+    moves: "lift l.foot, l.hip 107, l.knee 112, r.hip ~115 out ~35, hand on l.backOfThigh, hand cup",
     play: "hold",
     show: "r.glutes",
-    view: "45 32",
+    view: "32 28",
     arrows: "l.knee",
   },
   "butterfly-stretch": {
     start:
-      "long-sitting, hip ~118 out 38 turn 36, knee 138, ankle -10 out -25, heel on floor, body 14, lumbar 12, neck -18, hand on ankle up 6, hand cup",
-    moves: "hip ~115 out 50 turn ~50, body 22, ankle turn 15",
+      "long-sitting, hip ~118 out 46 turn 32, knee 130, ankle 5 out -25, heel on floor, body 18, lumbar 12, neck -18, hand on ankle up 6, hand cup",
+    moves: "hip ~115 out 56 turn ~46, body 25",
     play: "hold",
     show: "adductors",
     view: "10 18",
@@ -92,20 +92,20 @@ export default {
   },
   "pigeon-stretch": {
     start:
-      "all-fours, lift leg, body -45, lumbar -12, r.hip 112 out 16 turn 60, r.knee 125, r.ankle -40, r.knee slides floor, l.hip -20, l.knee 15, l.knee slides floor, shoulder ~75 out 12, elbow 0, hand slides floor",
-    moves: "body -15, lumbar 0, r.hip ~145, l.hip ~0, shoulder ~110, elbow ~70",
+      "all-fours, lift leg, body -35, lumbar -12, r.hip 120 out 20 turn 58, r.knee 130, r.ankle -40, r.knee slides floor, l.hip -14, l.knee 15, l.knee slides floor, shoulder ~85 out 6, elbow 0, hand slides floor",
+    moves: "body -12, lumbar 0, r.hip ~145, l.hip ~0, shoulder ~125, elbow ~50",
     play: "hold",
     show: "r.glutes",
-    view: "60 15",
+    view: "75 18",
     arrows: "upperBack",
   },
   "lizard-stretch": {
     start:
-      "all-fours, lift r.leg, r.hip ~145 out 28, r.knee ~95, r.ankle ~0, r.foot on floor, l.hip 40, l.knee ~50, shoulder 68, elbow 0",
-    moves: "slide l.knee back 20, l.hip ~10, l.knee ~30, elbow 0",
+      "all-fours, lift r.leg, r.hip ~145 out ~28, r.knee ~95, r.foot on floor ahead 82 right 24, slide l.knee back 18, l.hip ~40, l.knee ~50, elbow 0, move r.hand ahead 0, neck -15",
+    moves: "slide l.knee back 16, l.hip ~10, l.knee ~30, elbow 0",
     play: "hold",
     show: "r.hamstrings, r.glutes",
-    view: "65 12",
+    view: "72 12",
     arrows: "pelvis",
   },
 } satisfies Movements;

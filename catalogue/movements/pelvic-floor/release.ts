@@ -33,11 +33,12 @@ export default {
     arrows: "none",
   },
   "pelvic-floor-release-on-a-towel-roll": {
-    start: "sitting, pelvis on chair up 4, hip out 16, arm hips, pelvis -10, lumbar 10, body -4",
-    moves: "pelvis 10, lumbar -6, body 8, pelvicFloor -1, slow",
-    props: "towelPad pelvis down 10 ahead 14 fixed size 4",
+    start: "sitting, pelvis on chair up 4, hip out 24, arm hips, pelvis -10, lumbar 10, body -8",
+    moves: "pelvis 10, lumbar -6, body 12, pelvicFloor -1, slow",
+    props:
+      "towelPad pelvis down 10 ahead 11 fixed size 4, towelPad pelvis down 10 ahead 14 fixed size 4, towelPad pelvis down 10 ahead 17 fixed size 4, towelPad pelvis down 10 ahead 20 fixed size 4",
     show: "pelvicFloor",
-    view: "10 15",
+    view: "22 15",
     arrows: "chest",
   },
 } satisfies Movements;
