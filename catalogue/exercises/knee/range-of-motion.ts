@@ -165,7 +165,7 @@ export const rangeOfMotion: Entry[] = [
     kind: "mobility",
     position: "sitting",
     level: "gentle",
-    equipment: ["chair"],
+    equipment: [],
     oneSided: true,
     dose: { sets: 1, reps: 30, perWeek: 7, timesPerDay: 3 },
     harder: "seated-knee-slide",
