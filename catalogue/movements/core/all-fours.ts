@@ -27,15 +27,16 @@ export default {
     still: 1,
   },
   "all-fours-leg-slide": {
-    start: "all-fours",
+    start: "all-fours, instep slides floor up 1.5",
     moves: [
-      "lift r.leg, r.toeTip slides floor, r.knee 3, r.hip ~20, r.ankle ~-40",
+      "lift r.knee, r.knee 3, r.hip ~20, r.ankle -55",
       "start",
-      "lift l.leg, l.toeTip slides floor, l.knee 3, l.hip ~20, l.ankle ~-40",
+      "lift l.knee, l.knee 3, l.hip ~20, l.ankle -55",
     ],
     show: "abs",
     play: "cycle",
     still: 1,
+    arrows: "instep down 16",
   },
   "bird-dog-elbow-to-knee": {
     start: "all-fours, lift r.leg, r.hip -5, r.knee 0, l.arm overhead",
@@ -56,8 +57,8 @@ export default {
   "bear-crawl": {
     start: "all-fours, lift leg, hip 85, knee 88, ankle 15, toes ~70, toes on floor, body 0",
     moves: [
-      "step r.hand ahead 24, step l.toes ahead 24, body 0, l.hip ~105, l.knee ~105, r.hip ~70, r.knee ~75",
-      "step l.hand ahead 24, step r.toes ahead 24, body 0, hip ~85, knee ~88",
+      "step r.hand ahead 20, step l.toes ahead 20, body 0, l.hip ~100, l.knee ~100, r.hip ~72, r.knee ~75, ankle 15, toes ~70, move pelvis up 2",
+      "step l.hand ahead 20, step r.toes ahead 20, body 0, hip ~85, knee ~88, ankle 15, toes ~70, move pelvis up 0",
     ],
     show: "abs",
     play: "once",
@@ -66,10 +67,10 @@ export default {
   },
   "bird-dog-row": {
     start:
-      "all-fours, lift l.leg, l.hip -5, l.knee 0, lift r.arm, r.shoulder 75, r.elbow 30 turn 0, r.wrist 0, r.hand grip",
-    moves: "r.shoulder -20 out 10, r.elbow 100",
+      "all-fours, lift l.leg, l.hip -5, l.knee 0, lift r.arm, r.shoulder 42, r.elbow 62 turn 0, r.wrist 0, r.hand grip",
+    moves: "r.shoulder -28 out 10, r.elbow 108",
     show: "r.lats, lowBack",
     props: "weight r.hand",
-    arrows: "r.elbow",
+    arrows: "r.elbow up 38",
   },
 } satisfies Movements;

@@ -28,6 +28,7 @@ export default {
     view: "75 22",
     play: "cycle",
     still: 1,
+    arrows: "forehead",
   },
   "reverse-crunch": {
     start: "tabletop, knee 105",
@@ -47,24 +48,24 @@ export default {
   },
   "hollow-hold": {
     start: "supine",
-    moves: "lift upperBack, body -4, lumbar 8, thoracic 24, neck 15, hip 18, knee 0, ankle -35, shoulder 30",
+    moves: "lift upperBack, body -4, lumbar 8, thoracic 24, neck 15, hip 18, knee 0, ankle -35, shoulder 50",
     show: "abs",
     play: "hold",
     arrows: "r.ankle, forehead",
   },
   "seated-lean-back": {
-    start: "sitting, arm crossed",
+    start: "sitting, lift pelvis, buttock on chair, arm crossed",
     moves: "body -22, lumbar 0, thoracic 0",
     show: "abs",
-    arrows: "chest",
+    arrows: "forehead",
   },
   "russian-twist": {
     start:
-      "floor-sitting, lift arm, lift toes, ankle -5, shoulder 28 out 0 turn -22, elbow 80 turn 0, wrist 0, hand cup",
+      "floor-sitting, lift arm, lift toes, ankle -5, shoulder 30 out 0 turn -12, elbow 80 turn 0, wrist 0, hand cup",
     moves: ["thoracic turn 42, lumbar turn 12", "thoracic turn -42, lumbar turn -12"],
     show: "obliques",
-    props: "ball hand",
-    view: "45 22",
+    props: "ball hand size 9",
+    view: "30 22",
     arrows: "r.hand",
     still: 1,
   },

@@ -10,7 +10,7 @@ export default {
     arrows: "pelvis",
   },
   "kneeling-plank": {
-    start: "prone-forearms, knee on floor, knee 25",
+    start: "prone-forearms, knee on floor, instep rests floor up 1",
     moves: "lift pelvis, hip 0, lumbar 0, thoracic 0",
     show: "abs",
     play: "hold",
@@ -25,9 +25,9 @@ export default {
     arrows: "pelvis",
   },
   "incline-plank": {
-    start: "forearm-plank, body ~-42, hip 0, knee 0, shoulder ~55, toes ~35, forearm on floor up 72",
+    start: "forearm-plank, body ~-40, hip 0, knee 0, shoulder 62, toes ~35, forearm on floor up 72",
     show: "abs",
-    props: "table elbow ahead 4",
+    props: "table elbow ahead 6",
   },
   "high-plank": { start: "plank", show: "abs" },
   "plank-shoulder-tap": {
@@ -48,6 +48,7 @@ export default {
     show: "abs, glutes",
     play: "cycle",
     still: 1,
+    arrows: "heel up 30",
   },
   "side-plank-with-leg-lift": {
     start: "side-plank",
@@ -56,8 +57,8 @@ export default {
     arrows: "l.ankle",
   },
   "side-plank-hip-dip": {
-    start: "side-plank, r.shoulder out 82",
-    moves: "move pelvis down 13, lumbar side ~-18, thoracic side ~-8, r.hip out ~-10, l.hip out 5",
+    start: "side-plank, r.shoulder out 82, l.hip out -7",
+    moves: "move pelvis down 12, lumbar side ~-18, thoracic side ~-8, r.hip out ~-10, l.hip out 8",
     show: "r.obliques",
     arrows: "pelvis",
   },
@@ -70,23 +71,23 @@ export default {
     arrows: "pelvis",
   },
   "gym-ball-roll-out": {
-    start: "kneeling, body 35, hip 25, shoulder ~50, elbow ~70 turn 0, hand fist, forearm slides floor up 53",
+    start: "kneeling, body 32, hip 25, shoulder ~55, elbow ~65 turn 0, hand fist, forearm slides floor up 53",
     moves: "body 56, hip 8, knee ~45, shoulder ~120, elbow ~25",
     show: "abs",
-    props: "bigBall forearm down 30 size 27",
-    arrows: "r.hand",
+    props: "bigBall r.forearm down 29 l.forearm down 29 size 27",
+    arrows: "r.hand up 40",
   },
   "stir-the-pot": {
     start:
-      "forearm-plank, body ~-30, hip 0 out 10, knee 0, toes ~55, hand fist, elbow turn 0, shoulder 78, forearm slides gymBall",
+      "forearm-plank, body ~-30, hip 0 out 10, knee 0, toes ~55, hand fist, elbow turn 0, shoulder 52 out -6 turn -20, forearm on gymBall",
     moves: [
-      "shoulder 62 out ~0, r.shoulder out 14, l.shoulder out -14, hip 0, knee 0",
-      "shoulder 48 out 0, hip 0, knee 0",
-      "shoulder 62, r.shoulder out -14, l.shoulder out 14, hip 0, knee 0",
+      "slide forearm ahead 6 right 6, hip 0, knee 0",
+      "slide forearm ahead 6 left 6, hip 0, knee 0",
+      "slide forearm back 6 left 6, hip 0, knee 0",
     ],
     show: "abs",
-    view: "65 22",
+    view: "70 24",
     play: "circle",
-    arrows: "r.hand",
+    arrows: "r.elbow down 24 ahead 10",
   },
 } satisfies Movements;

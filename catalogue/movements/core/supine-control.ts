@@ -2,12 +2,12 @@ import type { Movements } from "../../figure/movement";
 
 export default {
   "abdominal-draw-in": {
-    start: "hook-lying, hand on belly ahead 9 out 9, hand flat, belly 0.7",
+    start: "hook-lying, hand on belly ahead 5 out 7, hand flat, belly 0.8",
     moves: "belly -1, slow",
     show: "abs",
-    view: "85 15",
+    view: "95 24",
     zoom: "trunk",
-    arrows: "belly push down",
+    arrows: "belly push down up 28",
     play: "hold",
   },
   "dead-bug": {
@@ -29,11 +29,11 @@ export default {
     still: 1,
   },
   "abdominal-bracing": {
-    start: "hook-lying, shoulder ~-5 out ~50 turn ~-50, elbow ~100, hand on waist up 5",
+    start: "hook-lying, shoulder ~-5 out ~50 turn ~-40, elbow ~100, hand on waist",
     show: "abs, obliques",
-    view: "55 42",
+    view: "20 55",
     zoom: "trunk",
-    arrows: "waist push out",
+    arrows: "ribs push out",
   },
   "core-heel-slide": {
     start: "hook-lying, hand on belly ahead 8 out 7, lift toes, heel slides floor, ankle -20",
@@ -74,6 +74,7 @@ export default {
     show: "abs",
     play: "cycle",
     still: 1,
+    arrows: "heel, r.hand push back up 22 ahead 18",
   },
   "single-leg-lowering": {
     start: "tabletop, hip 86, knee 4",

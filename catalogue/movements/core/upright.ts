@@ -77,7 +77,7 @@ export default {
     show: "abs",
     props: "weight hand",
     view: "25 14",
-    play: "circle",
+    play: "cycle",
     arrows: "r.hand",
     still: 1,
   },

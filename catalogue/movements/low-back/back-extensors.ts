@@ -2,8 +2,8 @@ import type { Movements } from "../../figure/movement";
 
 export default {
   "prone-back-extension": {
-    start: "prone-arms-down",
-    moves: "lift chest, lumbar -16, thoracic -12, neck 0, hip 2, shoulder -12",
+    start: "prone-arms-down, knee on floor",
+    moves: "lift chest, body 0, lumbar -16, thoracic -12, neck 0, shoulder -12",
     show: "lowBack",
     arrows: "upperBack",
   },
@@ -16,16 +16,17 @@ export default {
     still: 1,
   },
   "multifidus-setting": {
-    start: "prone-arms-down, shoulder ~-40 out ~40 turn ~-70, elbow ~100, hand on lowBack out 9",
+    start: "prone-arms-down, shoulder ~-35 out ~45 turn ~-70, elbow ~100, hand flat, middle on lowBack out 7",
     show: "lowBack",
     view: "100 45",
     zoom: "trunk",
-    arrows: "lowBack push up",
+    arrows: "none",
   },
   "supine-back-press": {
-    start: "supine, shoulder out 22",
+    start: "supine, shoulder out 35, hand on floor",
     show: "lowBack, glutes",
-    arrows: "r.shoulder push down, r.hand push down, r.heel push down",
+    view: "90 16",
+    arrows: "r.shoulder push down up 32, r.hand push down up 44, r.heel push down up 40",
   },
   "superman-hold": {
     start: "prone, arm overhead, shoulder 165",
@@ -48,8 +49,8 @@ export default {
     arrows: "r.heel",
   },
   "forward-lean-with-arm-reach": {
-    start: "standing, hip 65, knee 30, shoulder 20 out 0 turn -38, elbow 125, hand grip",
-    moves: "shoulder 160 out -10 turn 0, elbow 3, hip 65, knee 30",
+    start: "standing, hip 80, knee 30, shoulder 20 out 0 turn -38, elbow 125, hand grip",
+    moves: "shoulder 152 out -10 turn 0, elbow 3, hip 80, knee 30",
     show: "lowBack",
     props: "weight hand",
     view: "80 8",

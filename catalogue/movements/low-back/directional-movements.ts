@@ -2,10 +2,10 @@ import type { Movements } from "../../figure/movement";
 
 export default {
   "prone-press-up": {
-    start: "prone, hand on floor, shoulder ~5 out ~55 turn ~55, elbow ~135",
-    moves: "lift chest, lumbar -32, thoracic -12, hip -14, elbow ~25",
+    start: "prone-hands, slide hand ahead 6",
+    moves: "lift chest, lumbar -36, thoracic -6, blade up 5, elbow 28, neck -4",
     show: "lowBack",
-    arrows: "chest",
+    arrows: "upperBack",
   },
   "standing-back-extension": {
     start: "standing, hip out 5, shoulder ~-45 out ~20 turn ~-40, elbow ~90, hand on buttock up 10",
@@ -16,7 +16,7 @@ export default {
   "prone-on-elbows": {
     start: "prone, elbow 125 turn -80, shoulder ~60 out ~60 turn ~30",
     moves:
-      "lift chest, body ~-8, hip -2, lumbar -24, thoracic -10, neck 0, shoulder 52 out 4 turn 0, elbow 90 turn -80, forearm on floor",
+      "lift chest, body ~-8, lumbar -24, thoracic -10, neck 0, shoulder 52 out 4 turn 0, elbow 90 turn -80, forearm on floor",
     show: "lowBack",
     arrows: "chest",
     play: "hold",
@@ -38,7 +38,7 @@ export default {
     arrows: "r.hip push left",
   },
   "seated-forward-bend": {
-    start: "sitting, hip out 22, hand on knee",
+    start: "sitting, lift pelvis, buttock on chair, hip out 22",
     moves: [
       "body 25, lumbar 22, thoracic 18, neck 15, hand on shin",
       "body 42, lumbar 38, thoracic 28, neck 20, hand on ankle up 4",
@@ -48,17 +48,20 @@ export default {
     arrows: "upperBack",
   },
   "slouch-and-overcorrect": {
-    start: "sitting, body -20, lumbar 26, thoracic 28, neck -18, tuck -0.8",
-    moves: "body 16, lumbar -20, thoracic -6, neck 4, tuck 0.6",
+    start: "sitting, lift pelvis, buttock on chair, body -20, lumbar 26, thoracic 28, neck -18, tuck -0.8",
+    moves: "body 20, lumbar -26, thoracic -2, neck 4, tuck 0.6",
     show: "lowBack",
-    arrows: "chest",
+    arrows: "crown",
   },
   "press-up-with-hips-off-centre": {
     start:
-      "prone, body side 12, lumbar side -18, r.hip out -10, l.hip out 14, hand on floor, shoulder ~5 out ~55 turn ~55, elbow ~135",
-    moves: "lift chest, lumbar -32, thoracic -12, hip -14, elbow ~25",
+      "prone-hands, body side 14, lumbar side -10, r.hip out 22, l.hip out -18, knee slides floor, shoulder ~5 out ~45 turn ~40",
+    moves: [
+      "lift chest, lumbar -22, thoracic -4, elbow ~95, shoulder ~10 out ~25 turn ~20",
+      "lumbar -36, blade up 5, elbow 30, shoulder ~35 out ~10",
+    ],
     show: "lowBack",
-    view: "150 42",
+    view: "150 38",
     arrows: "upperBack, r.hip push left",
   },
 } satisfies Movements;

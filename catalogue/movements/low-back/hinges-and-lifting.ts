@@ -3,17 +3,17 @@ import type { Movements } from "../../figure/movement";
 export default {
   "hip-hinge": {
     start:
-      "standing, r.shoulder ~150 out ~20 turn ~-20, r.elbow ~135, r.hand on neck, r.hand grip, l.arm behindBack, l.hand grip",
+      "standing, l.shoulder ~150 out ~20 turn ~-20, l.elbow ~135, l.hand on neck, l.hand grip, r.arm behindBack, r.hand grip",
     moves: "hip 78, knee 18, lumbar 0",
     show: "hamstrings, glutes",
     props: "stick head back 7 up 7 pelvis back 8 up 8 size 10",
     arrows: "pelvis, head",
   },
   "seated-hip-hinge": {
-    start: "sitting, arm crossed",
+    start: "sitting, lift pelvis, buttock on chair, arm crossed",
     moves: "body 40, lumbar 0, thoracic 0",
     show: "lowBack",
-    arrows: "upperBack",
+    arrows: "forehead",
   },
   "kneeling-hip-hinge": {
     start: "kneeling, arm hips",
@@ -31,14 +31,14 @@ export default {
   },
   "lifting-from-the-floor": {
     start:
-      "standing, hip out 12 turn 18, shoulder 10 out -6, elbow 10, hand grip, hip 125, knee 105, lumbar 8, shoulder 62 out -12",
+      "standing, step r.foot right 12, step l.foot left 12, hip 138 out ~24, knee 118, lumbar 10, thoracic 6, shoulder 68 out -12, elbow 0 turn -85, hand grip",
     moves: [
-      "hip 70, knee 60, lumbar 0, shoulder 22, elbow 45 turn 0",
-      "hip 0, knee 0, shoulder 0 out 4 turn -32, elbow 85",
+      "hip 70 out ~14, knee 60, lumbar 0, thoracic 0, shoulder 30, elbow 30 turn -60",
+      "hip 0 out ~9, knee 0, shoulder 0 out 4 turn -36, elbow 85 turn 0",
     ],
     show: "quads, glutes",
-    props: "weight hand size 6",
-    view: "60 10",
+    props: "weight hand size 6.5",
+    view: "55 10",
     arrows: "upperBack",
     still: 1,
   },
@@ -52,11 +52,11 @@ export default {
   },
   deadlift: {
     start:
-      "standing, hip 125 out 10 turn 14, knee 78, lumbar 4, shoulder 66 out -12, elbow 0 turn -85, hand grip",
-    moves: "hip 0, knee 0, lumbar 0, shoulder 16",
+      "standing, step r.foot right 10, step l.foot left 10, hip 138 out ~20, knee 92, lumbar 4, thoracic 4, blade ahead 4, shoulder 72 out -12, elbow 0 turn -85, hand grip",
+    moves: "hip 0 out ~8, knee 0, lumbar 0, thoracic 0, blade ahead 0, shoulder 18",
     show: "glutes, lowBack",
-    props: "weight hand size 8",
-    view: "70 8",
+    props: "weight hand size 10",
+    view: "65 8",
     arrows: "upperBack",
   },
   "kettlebell-swing": {

@@ -2,25 +2,30 @@ import type { Movements } from "../../figure/movement";
 
 export default {
   "seated-pelvic-tilt": {
-    start: "sitting, arm hips, pelvis 18, body 2",
-    moves: "pelvis -22, body -2, thoracic 6",
+    start:
+      "sitting, lift pelvis, buttock on chair, shoulder ~5 out ~45 turn ~-60, elbow ~100, hand on waist ahead 5, pelvis 20, body 8, lumbar -8",
+    moves: "pelvis -22, body -8, lumbar 8, thoracic 8",
     show: "lowBack",
-    zoom: "trunk",
-    arrows: "lowBack push back",
+    view: "100 7",
+    arrows: "lowBack",
   },
   "standing-pelvic-tilt-at-the-wall": {
-    start: "wall-lean, hip 24, knee 20, arm crossed, pelvis 14, lumbar -5",
+    start: "wall-lean, hip 24, knee 20, arm crossed, pelvis 20, lumbar -8",
     moves: "pelvis -14, lumbar 2, belly -0.6",
-    show: "lowBack, abs",
-    arrows: "belly push back",
+    show: "abs",
+    arrows: "belly push back ahead 26",
   },
   "gym-ball-pelvic-circles": {
-    start: "sitting-ball, arm hips, hip out 18, pelvis 16",
-    moves: ["pelvis 0 side 14", "pelvis -18 side 0", "pelvis 0 side -14"],
+    start: "sitting-ball, pelvis slides gymBall, arm hips, hip out 18, pelvis -16",
+    moves: [
+      "pelvis 0 side -14, move pelvis right 6 back 6",
+      "pelvis 16 side 0, move pelvis back 12 right 0",
+      "pelvis 0 side 14, move pelvis left 6 back 6",
+    ],
     show: "obliques",
-    view: "40 18",
+    view: "35 28",
     play: "circle",
-    arrows: "pelvis",
+    arrows: "pelvis right 55 back 40",
   },
   "standing-roll-down": {
     start: "standing, knee 10, hip 5",
@@ -44,27 +49,38 @@ export default {
   },
   "quadratus-lumborum-stretch": {
     start:
-      "standing, r.hip -14 out -16, l.hip 8 out -5, l.shoulder ~0 out ~30, l.elbow ~90, l.hand on wallLeft",
-    moves:
-      "r.shoulder 0 out 170 turn 80, r.elbow 35, lumbar side -22, thoracic side -20, move pelvis right 6",
+      "standing, r.hip -14 out -16, l.hip 8 out -5, l.shoulder 0 out 20 turn 40, l.elbow 125, l.hand on wallLeft",
+    moves: [
+      "r.shoulder 0 out 150 turn 80, r.elbow 35, lumbar side -8",
+      "r.shoulder ~0 out ~165 turn ~80, r.elbow ~40, r.hand on wallLeft, lumbar side -20, thoracic side -16, move pelvis right 8",
+    ],
     show: "r.obliques",
     view: "front",
     arrows: "r.hip push right",
     play: "hold",
+    still: 2,
   },
   "seated-ball-roll-away": {
     start:
-      "sitting, hip out 24, body 15, shoulder ~45 out 0, elbow 10 turn -85, wrist ~-40, hand flat, hand slides floor up 53",
-    moves: "body 48, lumbar 18, thoracic 10, shoulder ~150, elbow 3, wrist ~-10",
+      "sitting, lift pelvis, buttock on chair, hip out 28, body 22, shoulder 60 out -4, elbow 8 turn -85, wrist -35, hand flat",
+    moves: [
+      "body 35, lumbar 9, thoracic 5, shoulder ~105, elbow 5, wrist -22, move hand up 0",
+      "body 48, lumbar 18, thoracic 10, shoulder ~150, elbow 3, wrist -10, move hand up 0",
+    ],
     show: "lowBack",
-    props: "bigBall hand down 27 ahead 6 size 27",
-    arrows: "r.hand",
+    props: "bigBall r.hand down 27 ahead 5 l.hand down 27 ahead 5 size 27",
+    arrows: "r.hand up 36",
   },
   "seated-side-to-side-pelvic-rock": {
-    start: "sitting",
-    moves: ["pelvis side -15", "start", "pelvis side 15"],
+    start: "sitting, arm lap",
+    moves: [
+      "pelvis side -18, body side -5, lumbar side 9",
+      "start",
+      "pelvis side 18, body side 5, lumbar side -9",
+    ],
     show: "obliques",
     view: "front",
+    zoom: "trunk",
     arrows: "r.hip",
     play: "cycle",
     still: 1,
