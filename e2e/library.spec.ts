@@ -27,7 +27,7 @@ test("a therapist searches offline, filters, and keeps a favourite", async ({ se
   await expect(cards(page).first()).toContainText(/squat/i);
 
   await button(page, "Filters").click();
-  const wall = button(sheet(page, "Filters"), /^Wall \d+$/);
+  const wall = button(sheet(page, "Filters"), /^Wall · \d+$/);
   const count = (await wall.innerText()).replace(/\D/g, "");
   await wall.click();
   await expectAccessible(page);

@@ -60,12 +60,12 @@ test("the list updates live, keeps its place, and is searched and added to offli
   const plan = await givePlan(server, therapist, patient.id);
   const page = await openAs(therapist, "/app/patients");
 
-  await button(page, "Under 50 % 1").click();
+  await button(page, "Under 50 % · 1").click();
   await expect(rows(page)).toContainText([/Jörg Müller.*0\s%/]);
   await logDone(server, patient, plan.items[0], 0, { painScore: 4 });
   await expect(rows(page)).toContainText([/17\s%.*Pain 4/]);
 
-  await button(page, "Invited 40").click();
+  await button(page, "Invited · 40").click();
   await rows(page).first().hover();
   await page.mouse.wheel(0, 1800);
   const farRow = rows(page).filter({ hasText: "Sample 32" });
@@ -73,9 +73,9 @@ test("the list updates live, keeps its place, and is searched and added to offli
   await farRow.getByText("Sample 32").click();
   await button(page, "Back").click();
   await expect(farRow).toBeInViewport();
-  await expect(button(page, "Invited 40")).toHaveAttribute("aria-pressed", "true");
+  await expect(button(page, "Invited · 40")).toHaveAttribute("aria-pressed", "true");
 
-  await button(page, "All 41").click();
+  await button(page, "All · 41").click();
   await button(page, "Add patient").click();
   await page.getByLabel("Name").fill("Søren Weiß");
   await page.context().setOffline(true);

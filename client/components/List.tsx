@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useLayoutEffect, useRef, type Ref } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import type { Ref } from "react";
+import { StyleSheet, View, type LayoutChangeEvent, type ViewProps } from "react-native";
 
 import { space } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useEdgeInsets";
@@ -15,15 +15,20 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, "onRefresh"> {
 
 const Gap = () => <View style={styles.gap} />;
 
-/** A browser reports a cell's size late, and FlashList throws if the list has since become shorter. */
+/**
+ * A browser reports a cell's size late, and FlashList throws if the list has since become shorter. It forgets
+ * its rows while a deferred render is still under way, so a cell cannot know that in advance.
+ */
 function Cell({ onLayout, style, children, ref }: ViewProps & { ref?: Ref<View> }) {
-  const latest = useRef(onLayout);
-  useLayoutEffect(() => {
-    latest.current = onLayout;
-    return () => void (latest.current = undefined);
-  }, [onLayout]);
+  function reportSize(event: LayoutChangeEvent) {
+    try {
+      onLayout?.(event);
+    } catch (error) {
+      if (!String(error).includes("not enough layouts")) throw error;
+    }
+  }
   return (
-    <View ref={ref} style={style} onLayout={(event) => latest.current?.(event)}>
+    <View ref={ref} style={style} onLayout={reportSize}>
       {children}
     </View>
   );

@@ -23,6 +23,8 @@ export interface Database {
   /** Writes one consistent state to a new SQLite file, while writes go on. */
   saveCopy(file: string): Promise<void>;
   createLimiter(options: LimiterOptions): RateLimiterAbstract;
+  /** In place of the limiters' own timers, whose failure would end the process. */
+  clearExpiredLimits(now: Date): Promise<void>;
   /** Lets socket events reach the other server processes. */
   joinProcesses?(io: Server): Promise<void>;
   /** Removes what deleted rows left behind in the database's files. */

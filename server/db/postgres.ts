@@ -75,8 +75,10 @@ export async function openPostgres(connectionString: string): Promise<Database> 
         storeType: "pool",
         tableName: "rate_limits",
         tableCreated: true,
-        clearExpiredByTimeout: true,
       }),
+    async clearExpiredLimits(now) {
+      await sql`delete from rate_limits where expire < ${now.getTime()}`.execute(db);
+    },
     async joinProcesses(io) {
       const { createAdapter } = await import("@socket.io/postgres-adapter");
       // The adapter never gives back a connection that it has lost, which would drain the pool in time.

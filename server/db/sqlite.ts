@@ -67,8 +67,10 @@ export function openSqlite(folder?: string): Database {
         storeType: "better-sqlite3",
         tableName: "rate_limits",
         tableCreated: true,
-        clearExpiredByTimeout: true,
       }),
+    async clearExpiredLimits(now) {
+      limits.prepare("delete from rate_limits where expire < ?").run(now.getTime());
+    },
     async scrub() {
       await sql`pragma wal_checkpoint(truncate)`.execute(db);
     },

@@ -54,6 +54,7 @@ export const cleanUpJob: Job = {
   everyMs: 6 * HOUR_MS,
   async run(platform) {
     await inTransaction(platform, removeExpiredRows);
+    await platform.database.clearExpiredLimits(platform.clock.now());
     await removeOrphanedFiles(platform);
     await removeStaleWork(platform);
   },

@@ -58,6 +58,7 @@ function mockDevice(device, run) {
       getServerAddress: () => (run.isKilled ? "" : device.address),
       loadServerAddress: async () => {},
     },
+    "expo-constants": { default: {} },
     "@/lib/device/network": { watchNetwork() {}, onForeground() {} },
     "@/lib/device/keptMedia": { keptMedia: { clear() {} } },
     "@/lib/device/reminders": { reminders: new Proxy({}, { get: () => async () => {} }) },
