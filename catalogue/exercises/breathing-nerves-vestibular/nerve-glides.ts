@@ -45,7 +45,7 @@ export const nerveGlides: Entry[] = [
       aliases: ["ulnar nerve flossing", "ulnar slider", "cubital tunnel glide"],
       steps: [
         "Hold the sore arm out to the side, a little below shoulder height.",
-        "Bend your elbow and bring the palm towards your ear, tilting your head to meet it.",
+        "Bend your elbow with the hand tipped back, and tilt your head towards the fingertips.",
         "Straighten the arm and bring your head back.",
       ],
       cue: "Do not linger with the elbow bent, and turn back before your little finger tingles.",
@@ -55,7 +55,7 @@ export const nerveGlides: Entry[] = [
       aliases: ["Ulnaris-Slider", "Nervengleiten Ulnaris", "Neurodynamik Ulnaris"],
       steps: [
         "Halten Sie den betroffenen Arm knapp unter Schulterhöhe zur Seite.",
-        "Führen Sie die Handfläche zum Ohr und neigen Sie ihr den Kopf entgegen.",
+        "Beugen Sie den Arm, klappen Sie die Hand zurück und neigen Sie den Kopf zu den Fingern.",
         "Strecken Sie den Arm und richten Sie den Kopf auf.",
       ],
       cue: "Verweilen Sie nicht in der Beugung und kehren Sie um, bevor der kleine Finger kribbelt.",

@@ -94,7 +94,7 @@ export default {
   },
   "seated-lean-back-with-chin-tuck": {
     start:
-      "sitting, lift pelvis, buttock on chair, shoulder ~25 out ~0 turn ~-75, elbow ~115, wrist 15 side 0, hand on other.collarbone down 7 ahead 1, hand flat, tuck 0.8, body 2",
+      "sitting-edge, shoulder ~25 out ~0 turn ~-75, elbow ~115, wrist 15 side 0, hand on other.collarbone down 7 ahead 1, hand flat, tuck 0.8, body 2",
     moves: "body -17",
     play: "hold",
     show: "neckFront",

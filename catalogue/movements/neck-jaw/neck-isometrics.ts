@@ -48,10 +48,10 @@ export default {
   },
   "band-neck-side-step-out": {
     start: "standing",
-    moves: ["step l.foot left 25", "step r.foot left 25"],
+    moves: ["step r.foot right 25", "step l.foot right 25"],
     play: "hold",
-    props: "band forehead up 4 anchor right 55 up 4, wallRight right 56",
-    show: "l.neckSide",
+    props: "band forehead up 4 anchor left 55 up 4, wallLeft left 56",
+    show: "r.neckSide",
     view: "front",
     arrows: "chest",
   },

@@ -20,8 +20,7 @@ export default {
     still: 1,
   },
   "upper-back-rounding-stretch": {
-    start:
-      "sitting, lift pelvis, buttock on chair, shoulder 55 out -4 turn -50, elbow 60 turn 20, wrist 25, hand cup",
+    start: "sitting-edge, shoulder 55 out -4 turn -50, elbow 60 turn 20, wrist 25, hand cup",
     moves: "shoulder 105 out -14, elbow 8, blade ahead 6, thoracic 35, body -10, neck 22",
     play: "hold",
     show: "upperBack",
@@ -30,7 +29,7 @@ export default {
   },
   "seated-curl-and-open": {
     start:
-      "sitting, lift pelvis, buttock on chair, shoulder ~105 out ~80 turn ~-10, elbow ~140, fingers on temple back 4 down 2, thoracic -10",
+      "sitting-edge, shoulder ~105 out ~80 turn ~-10, elbow ~140, fingers on temple back 4 down 2, thoracic -10",
     moves: "thoracic 35, neck 15, shoulder ~100 out ~5 turn ~0, elbow ~140, fingers on temple down 1",
     show: "upperBack",
     view: "125 10",

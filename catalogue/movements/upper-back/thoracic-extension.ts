@@ -15,7 +15,7 @@ export default {
     show: "upperBack",
   },
   "seated-breastbone-lift": {
-    start: "sitting, lift pelvis, buttock on chair, thoracic 22, lumbar 8, body -8, neck -12, blade ahead 3",
+    start: "sitting-edge, thoracic 22, lumbar 8, body -8, neck -12, blade ahead 3",
     moves: "thoracic -12, lumbar -4, body 6, neck 6, blade ahead -2",
     play: "hold",
     show: "upperBack",
