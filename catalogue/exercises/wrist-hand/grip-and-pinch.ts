@@ -236,7 +236,7 @@ export const gripAndPinch: Entry[] = [
       title: "Pinch grip hold",
       aliases: ["plate pinch", "book pinch"],
       steps: [
-        "Grip a weight plate or a heavy book by its edge, thumb on one side and fingers on the other.",
+        "Pinch a small dumbbell, a weight plate or a heavy book between your thumb and fingertips.",
         "Stand tall and let it hang at your side.",
         "Hold it, and set it down before it slips.",
       ],
@@ -246,7 +246,7 @@ export const gripAndPinch: Entry[] = [
       title: "Gewicht im Klemmgriff halten",
       aliases: ["Pinch Grip", "Hantelscheibe halten"],
       steps: [
-        "Fassen Sie eine Hantelscheibe oder ein schweres Buch am Rand, den Daumen gegenüber den Fingern.",
+        "Klemmen Sie eine kleine Hantel, eine Hantelscheibe oder ein schweres Buch zwischen Daumen und Fingerkuppen.",
         "Stehen Sie aufrecht und lassen Sie den Arm hängen.",
         "Halten Sie das Gewicht und legen Sie es ab, bevor es rutscht.",
       ],

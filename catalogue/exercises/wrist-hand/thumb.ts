@@ -109,7 +109,7 @@ export const thumb: Entry[] = [
       title: "Thumb tip bend",
       aliases: ["thumb IP blocking", "FPL glide"],
       steps: [
-        "Wrap your other hand round the sore thumb, leaving only the top joint free.",
+        "With your other hand, hold the sore thumb just below its top joint.",
         "Bend the tip of the thumb down.",
         "Straighten it again.",
       ],
@@ -119,7 +119,7 @@ export const thumb: Entry[] = [
       title: "Daumenendgelenk beugen",
       aliases: ["IP-Blocking Daumen", "lange Daumenbeugesehne gleiten"],
       steps: [
-        "Umfassen Sie den betroffenen Daumen so, dass nur das Endgelenk frei bleibt.",
+        "Halten Sie den betroffenen Daumen mit der anderen Hand knapp unter dem Endgelenk fest.",
         "Beugen Sie die Daumenspitze.",
         "Strecken Sie sie wieder.",
       ],

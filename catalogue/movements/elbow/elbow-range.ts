@@ -12,9 +12,9 @@ export default {
     start: "sitting, r.arm bent, r.elbow turn 88, r.hand flat, r.thumb -25",
     moves: ["r.elbow turn 0", "r.elbow turn -88"],
     show: "r.forearm",
-    view: "30 22",
+    view: "22 15",
     zoom: "forearm",
-    arrows: "r.thumb up 5",
+    arrows: "r.thumb",
     still: 2,
   },
   "assisted-elbow-bend": {
@@ -42,10 +42,10 @@ export default {
   },
   "supine-overhead-elbow-bend": {
     start:
-      "hook-lying, r.shoulder 92 out 4 turn 0, r.elbow 3, l.hand cup, l.shoulder 50 out -13 turn -67, l.elbow 104 turn -43, l.wrist -49 side 0",
+      "hook-lying, r.shoulder 95 out 8 turn 0, r.elbow 3, l.hand cup, l.shoulder 47 out -18 turn -64, l.elbow 102 turn -35, l.wrist -46 side 1",
     moves: "r.elbow 125",
     show: "r.elbow",
-    view: "65 15",
+    view: "85 10",
     zoom: "upper",
     arrows: "r.hand",
   },

@@ -19,7 +19,7 @@ export default {
   },
   "isometric-elbow-flexion": {
     start: "sitting, r.shoulder 8 out 6, r.elbow 88 turn 88, r.hand flat",
-    props: "table r.hand ahead 3 size 73",
+    props: "table r.hand ahead 3 size 75",
     show: "r.biceps",
     view: "90 0",
     zoom: "trunk",
@@ -27,7 +27,7 @@ export default {
   },
   "isometric-elbow-extension": {
     start: "sitting, r.shoulder 16 out 6, r.elbow 90, r.hand fist",
-    props: "table r.hand ahead 3 size 70",
+    props: "table r.hand ahead 1 size 69",
     show: "r.triceps",
     view: "90 7",
     zoom: "trunk",

@@ -39,16 +39,18 @@ export default {
     arrows: "r.middle",
   },
   "middle-joint-blocking": {
-    start: `${HAND_IN_FRONT}, r.hand flat, r.thumb -30, l.hand fist, l.index 40 mid 40 tip 20, l.thumb on index, l.shoulder 30 out 1 turn -32, l.elbow 68 turn 43, l.wrist 1 side 6`,
+    start:
+      "sitting, r.shoulder 55 out -5 turn -20, r.elbow 60 turn 80, r.hand flat, r.thumb -30, l.hand fist, l.index 40 mid 30 tip 15, l.thumb on index, l.shoulder 60 out -4 turn -37, l.elbow 43 turn -57, l.wrist -64 side 1",
     moves: "r.index mid 95 tip 20",
-    view: "70 12",
+    view: "68 8",
     zoom: "hands",
     arrows: "r.index",
   },
   "fingertip-blocking": {
-    start: `${HAND_IN_FRONT}, r.hand flat, r.thumb -30, l.hand fist, l.index 40 mid 40 tip 20, l.thumb on index, l.shoulder 34 out 1 turn -31, l.elbow 63 turn 46, l.wrist 3 side 6`,
+    start:
+      "sitting, r.shoulder 55 out -5 turn -20, r.elbow 60 turn 80, r.hand flat, r.thumb -30, l.hand fist, l.index 40 mid 30 tip 15, l.thumb on index, l.shoulder 65 out -4 turn -38, l.elbow 36 turn -55, l.wrist -63 side 0",
     moves: "r.index tip 85",
-    view: "70 8",
+    view: "68 4",
     zoom: "hands",
     arrows: "r.index",
   },
@@ -88,10 +90,10 @@ export default {
   },
   "hook-fist-stretch": {
     start:
-      "sitting, r.shoulder 50 out -8 turn -15, r.elbow 105 turn 0, r.hand hook, r.fingers 15, l.hand cup, l.shoulder 67 out -1 turn -28, l.elbow 92 turn -8, l.wrist -11 side 7",
-    moves: "r.fingers -28, l.shoulder 70 out -3 turn -32, l.elbow 87 turn -9, l.wrist -16 side 12",
+      "sitting, r.shoulder 50 out -8 turn -15, r.elbow 105 turn -12, r.hand hook, r.fingers 25, l.hand cup, l.thumb 8 out 0 mid 0 tip 0, l.shoulder 58 out 0 turn -27, l.elbow 103 turn -12, l.wrist -15 side 6",
+    moves: "r.fingers -28, l.shoulder 62 out -3 turn -34, l.elbow 98 turn -13, l.wrist -21 side 10",
     show: "r.hand",
-    view: "8 0",
+    view: "0 0",
     zoom: "hands",
     arrows: "r.fingers",
     play: "hold",

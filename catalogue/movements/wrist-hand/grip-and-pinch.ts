@@ -70,11 +70,11 @@ export default {
     arrows: "r.middle",
   },
   "pinch-grip-hold": {
-    start: "standing, r.shoulder out 20, r.hand beak",
+    start: "standing, r.shoulder out 18, r.hand beak",
     props: "weight r.middle down 0.5 size 3",
     show: "r.forearm",
     view: "25 8",
-    zoom: "arm",
+    zoom: "arm r.knee",
     arrows: "none",
   },
 } satisfies Movements;

@@ -35,12 +35,12 @@ export default {
   },
   "wrist-circles": {
     start:
-      "sitting, r.shoulder 25 out 0 turn -20, r.elbow 100 turn -70, r.hand fist, r.wrist -45 side 0, l.hand cup, l.shoulder 20 out 1 turn -59, l.elbow 94 turn 69, l.wrist -16 side -6",
+      "sitting, r.shoulder 35 out -5 turn -5, r.elbow 80 turn -70, r.hand fist, r.wrist -45 side 0, l.hand cup, l.shoulder 43 out 4 turn -72, l.elbow 83 turn 100, l.wrist -17 side -7",
     moves: ["r.wrist 0 side 24", "r.wrist 45 side 0", "r.wrist 0 side -35"],
     show: "r.wrist",
-    view: "65 12",
+    view: "50 10",
     zoom: "hands",
-    arrows: "r.hand",
+    arrows: "r.hand ahead 13",
     play: "circle",
   },
   "dart-throwers-motion": {
@@ -63,19 +63,19 @@ export default {
   },
   "assisted-wrist-bend": {
     start:
-      "sitting-table, thoracic turn 18, l.blade ahead 6, r.shoulder out -12 turn -25, r.hand flat, r.wrist 10, l.shoulder 36 out 13 turn -43, l.elbow 75 turn -45, l.wrist 8 side 2",
-    moves: "r.wrist 62, l.shoulder 35 out 11 turn -46, l.elbow 65 turn 1, l.wrist 22 side 1",
+      "sitting-table, thoracic turn 18, l.blade ahead 6, r.shoulder out -12 turn -25, r.hand flat, r.wrist 10, l.shoulder 29 out 6 turn -29, l.elbow 79 turn -59, l.wrist 16 side -5",
+    moves: "r.wrist 62, l.shoulder 27 out 2 turn -24, l.elbow 69 turn -21, l.wrist 37 side -12",
     show: "r.wrist",
-    view: "40 20",
+    view: "80 4",
     zoom: "hands",
     arrows: "r.middle",
     play: "hold",
   },
   "wrist-ball-roll": {
-    start: "sitting, r.shoulder 47 out 14 turn -14, r.elbow 69 turn -69, r.wrist 21 side -4",
+    start: "sitting, r.shoulder 46 out 13 turn -14, r.elbow 68 turn -69, r.wrist 20 side -4",
     moves: [
-      "r.hand relaxed, r.shoulder 70 out 8 turn -22, r.elbow 25 turn -65, r.wrist 34 side -3",
-      "r.hand flat, r.shoulder 29 out 9 turn -5, r.elbow 79 turn -82, r.wrist -25 side -3",
+      "r.hand relaxed, r.shoulder 71 out 8 turn -21, r.elbow 27 turn -65, r.wrist 38 side -4",
+      "r.hand flat, r.shoulder 29 out 9 turn -6, r.elbow 79 turn -82, r.wrist -24 side -4",
     ],
     props: "ball r.hand size 5, table r.hand back 10",
     show: "r.wrist",
