@@ -79,15 +79,15 @@ export default {
   },
   "stir-the-pot": {
     start:
-      "forearm-plank, body ~-30, hip 0 out 10, knee 0, toes ~55, hand fist, elbow turn 0, shoulder 52 out -6 turn -20, forearm on gymBall",
+      "forearm-plank, body ~-30, hip 0 out 10, knee 0, toes ~55, hand fist, elbow turn 0, shoulder 52 out -6 turn -20, forearm rests gymBall",
     moves: [
-      "slide forearm ahead 6 right 6, hip 0, knee 0",
-      "slide forearm ahead 6 left 6, hip 0, knee 0",
-      "slide forearm back 6 left 6, hip 0, knee 0",
+      "move elbow ahead 6 right 6 up 0, move wrist ahead 6 right 6 up 0, hip 0, knee 0",
+      "move elbow ahead 12 right 0 up 0, move wrist ahead 12 right 0 up 0, hip 0, knee 0",
+      "move elbow ahead 6 left 6 up 0, move wrist ahead 6 left 6 up 0, hip 0, knee 0",
     ],
     show: "abs",
     view: "70 24",
     play: "circle",
-    arrows: "r.elbow down 24 ahead 10",
+    arrows: "r.elbow down 22 ahead 14",
   },
 } satisfies Movements;

@@ -69,12 +69,12 @@ export default {
     still: 1,
   },
   "wall-press-dead-bug": {
-    start: "tabletop, shoulder ~140 out ~10, elbow ~65 turn ~-85, wrist ~-60, hand on wallBehind",
+    start: "tabletop, shoulder 128 out 10, elbow 55 turn ~-85, wrist ~-80, hand on wallBehind",
     moves: ["r.hip 15, r.knee 3", "start", "l.hip 15, l.knee 3"],
     show: "abs",
     play: "cycle",
     still: 1,
-    arrows: "heel, r.hand push back up 22 ahead 18",
+    arrows: "heel, r.hand push back up 24 ahead 18",
   },
   "single-leg-lowering": {
     start: "tabletop, hip 86, knee 4",

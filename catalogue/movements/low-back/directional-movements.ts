@@ -2,8 +2,9 @@ import type { Movements } from "../../figure/movement";
 
 export default {
   "prone-press-up": {
-    start: "prone-hands, slide hand ahead 6",
-    moves: "lift chest, lumbar -36, thoracic -6, blade up 5, elbow 28, neck -4",
+    start: "prone-hands",
+    moves:
+      "lift chest, lumbar -36, thoracic -6, blade up 4, elbow 24, neck -4, shoulder ~42 out ~10 turn ~15, move pelvis back 3",
     show: "lowBack",
     arrows: "upperBack",
   },

@@ -16,7 +16,7 @@ export default {
     arrows: "belly push back ahead 26",
   },
   "gym-ball-pelvic-circles": {
-    start: "sitting-ball, pelvis slides gymBall, arm hips, hip out 18, pelvis -16",
+    start: "sitting-ball, pelvis rests gymBall, arm hips, hip out 18, pelvis -16",
     moves: [
       "pelvis 0 side -14, move pelvis right 6 back 6",
       "pelvis 16 side 0, move pelvis back 12 right 0",
