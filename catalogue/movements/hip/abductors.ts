@@ -6,7 +6,7 @@ export default {
     moves: "r.hip 28 out 24 turn 44",
     show: "r.outerHip",
     view: "-8 30",
-    arrows: "r.knee",
+    arrows: "r.knee up 36",
   },
   "side-lying-hip-abduction": {
     start: "side-lying, l.hip 40, l.knee 80, r.hip 0 out -8, r.knee 0, r.ankle 0",
@@ -22,14 +22,14 @@ export default {
     arrows: "r.ankle",
   },
   "lateral-band-walk": {
-    start: "standing, hip 45 out 4, knee 45, arm hips",
+    start: "standing, hip 55 out 5, knee 52, arm hips",
     moves: [
-      "step r.foot right 30, knee ~45, hip ~45, body 20",
-      "step l.foot right 30, knee ~45, hip ~45, body 20",
+      "step r.foot right 30, knee ~52, hip ~55, body 25",
+      "step l.foot right 30, knee ~52, hip ~55, body 25",
     ],
     props: "kneeLoop thigh",
     show: "outerHip",
-    view: "22 8",
+    view: "28 8",
     still: 1,
   },
   "clamshell-with-band": {
@@ -38,7 +38,7 @@ export default {
     props: "kneeLoop thigh",
     show: "r.outerHip",
     view: "-8 30",
-    arrows: "r.knee",
+    arrows: "r.knee up 36",
   },
   "standing-hip-abduction-with-band": {
     start: "standing, l.shoulder 0 out 35, l.elbow ~25, l.hand on counter, r.arm hips",
@@ -96,6 +96,6 @@ export default {
     moves: "r.hip 10 out 20 turn 36",
     show: "outerHip",
     view: "12 22",
-    arrows: "r.knee",
+    arrows: "r.knee up 36",
   },
 } satisfies Movements;

@@ -17,10 +17,10 @@ export default {
   },
   "side-lying-hip-adduction": {
     start:
-      "side-lying-right, r.hip 0 out 3, r.knee 0, r.ankle 0, l.hip ~65 out ~20 turn ~60, l.knee ~105, l.foot on floor",
+      "side-lying-right, r.hip 0 out 3, r.knee 0, r.ankle 0, l.hip ~58 out ~20 turn ~58, l.knee ~98, l.foot on floor",
     moves: "r.hip out -16",
     show: "r.adductors",
-    view: "-10 14",
+    view: "-10 22",
     arrows: "r.ankle",
   },
   "standing-hip-adduction-with-band": {

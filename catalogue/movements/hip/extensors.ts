@@ -38,10 +38,11 @@ export default {
     show: "r.glutes",
   },
   "single-leg-deadlift": {
-    start: "standing, l.hand grip, lift l.foot, l.hip -5, l.knee 25",
-    moves: "body 78, r.hip ~88, r.knee 18, l.hip 0, l.knee 5, shoulder 78",
+    start: "standing, l.hand grip, r.arm hips, lift l.foot, l.hip -5, l.knee 25, l.shoulder 12",
+    moves: "body 78, r.hip ~88, r.knee 18, l.hip 0, l.knee 5, l.shoulder 78",
     props: "weight l.hand",
     show: "r.glutes, r.hamstrings",
+    view: "78 7",
     arrows: "l.ankle",
   },
   "supported-single-leg-deadlift": {

@@ -64,8 +64,8 @@ export default {
     arrows: "r.ankle",
   },
   "side-to-side-leg-swing": {
-    start: "standing, hand on wall, lift r.foot, r.hip 14 out 38, r.knee 5, body side 0",
-    moves: "r.hip 20 out -28, body side 0, quick",
+    start: "standing, hand on wall, lift r.foot, r.hip 20 out -28, r.knee 5, body side 0",
+    moves: "r.hip 14 out 38, body side 0, quick",
     show: "r.hip",
     view: "168 8",
     arrows: "r.ankle",
@@ -83,7 +83,7 @@ export default {
     start: "all-fours, lift r.leg, r.hip ~80 out ~58, r.knee 0, r.foot on floor",
     moves: "move pelvis back 22, r.knee 0",
     show: "r.adductors",
-    view: "135 25",
+    view: "152 22",
     arrows: "pelvis",
   },
   "foam-roll-outer-thigh": {

@@ -13,7 +13,7 @@ export default {
     moves: "lift l.foot, l.hip 107, l.knee 112, r.hip ~115 out ~35, hand on l.backOfThigh, hand cup",
     play: "hold",
     show: "r.glutes",
-    view: "32 28",
+    view: "42 38",
     arrows: "l.knee",
   },
   "butterfly-stretch": {
@@ -83,11 +83,11 @@ export default {
   },
   "frog-stretch": {
     start:
-      "all-fours, lift hand, lift leg, body ~0, hip 85 out 48, knee 90, ankle -10, knee on floor, shoulder ~90, elbow ~90 turn -80, forearm on floor",
-    moves: "move pelvis back 12",
+      "all-fours, lift hand, lift leg, body ~0, hip 80 out 46 turn 6, knee 100, ankle -10, knee on floor, shoulder ~90, elbow ~90 turn -80, forearm on floor",
+    moves: "move pelvis back 12, knee 112",
     play: "hold",
     show: "adductors",
-    view: "140 28",
+    view: "156 30",
     arrows: "pelvis",
   },
   "pigeon-stretch": {

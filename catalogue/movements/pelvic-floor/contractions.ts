@@ -53,11 +53,17 @@ export default {
     still: 2,
   },
   "pelvic-floor-lift-with-squat": {
-    start: "standing, hip 85 out 14 turn 10, knee 85, shoulder 85, elbow 5, pelvicFloor -0.7",
-    moves: "hip ~0, knee 0, body 0, shoulder 5, pelvicFloor 1",
+    start: "standing, hip out 8 turn 10",
+    moves: [
+      "hip 85, knee 85, shoulder 100, elbow 5, pelvicFloor -0.7",
+      "hip 60, knee 60, shoulder 70, pelvicFloor 1",
+      "hip ~0, knee 0, body 0, shoulder 0",
+    ],
+    play: "cycle",
     show: "pelvicFloor",
-    view: "60 8",
+    view: "70 8",
     arrows: "pelvis",
+    still: 2,
   },
   "pelvic-floor-hold-on-knees-and-elbows": {
     start:

@@ -32,13 +32,13 @@ export default {
     view: "105 18",
     arrows: "none",
   },
+  // The towel is measured from the toes, since a strap placed at the pelvis would wrap around it.
   "pelvic-floor-release-on-a-towel-roll": {
-    start: "sitting, pelvis on chair up 4, hip out 24, arm hips, pelvis -10, lumbar 10, body -8",
+    start: "sitting, pelvis on chair up 6, arm hips, pelvis -10, lumbar 10, body -8",
     moves: "pelvis 10, lumbar -6, body 12, pelvicFloor -1, slow",
-    props:
-      "towelPad pelvis down 10 ahead 11 fixed size 4, towelPad pelvis down 10 ahead 14 fixed size 4, towelPad pelvis down 10 ahead 17 fixed size 4, towelPad pelvis down 10 ahead 20 fixed size 4",
+    props: "strap r.toeTip back 66 up 44 left 10 r.toeTip back 36 up 44 left 10 size 6",
     show: "pelvicFloor",
-    view: "22 15",
+    view: "90 3",
     arrows: "chest",
   },
 } satisfies Movements;
