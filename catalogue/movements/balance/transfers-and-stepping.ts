@@ -103,7 +103,8 @@ export default {
     moves: [
       "r.hand on chair ahead 38, r.shoulder ~110, r.elbow ~70, r.wrist ~-20, body ~65, hip ~60",
       "l.hand on chair ahead 38, shoulder ~75, elbow ~20, wrist ~-60, body ~52, hip ~45, knee ~75",
-      "lift r.leg, r.hip 95 out 42 turn -10, r.knee 135, r.ankle 5, l.knee ~75",
+      "lift r.leg, r.hip 45 out 15, r.knee 120, r.ankle -15, l.knee ~75",
+      "r.hip 100 out 30, r.knee 135, r.ankle 10, l.knee ~75",
       "r.foot on floor ahead 62, r.hip ~125 out ~15, r.knee ~125, l.knee 75",
       "lift l.leg, l.toes on floor, l.ankle ~10, l.toes ~60, l.knee ~55, l.hip ~50, r.knee ~75, body ~70",
       "l.foot on floor ahead 62, knee 35, hip ~95, body ~75",
@@ -111,7 +112,7 @@ export default {
     ],
     play: "once",
     show: "quads",
-    still: 4,
+    still: 5,
   },
   "gym-ball-sitting-balance": {
     start: "sitting-ball, arm t",
