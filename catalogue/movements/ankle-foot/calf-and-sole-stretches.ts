@@ -34,10 +34,10 @@ export default {
   "plantar-fascia-stretch": {
     start:
       "sitting, l.hip out 0, lift r.foot, r.hip 134 out 20 turn 75, r.knee 108, body 14, r.ankle -42, r.hand on r.shin, l.shoulder ~35 out ~55 turn ~-20, l.wrist ~35, l.hand cup, l.middle on r.toeTip left 2",
-    moves: "r.ankle -22, r.toes 70",
+    moves: "r.ankle -26, r.toes 70",
     play: "hold",
     show: "r.sole",
-    view: "-28 22",
+    view: "3 34",
     zoom: "crown knee r.toeTip l.hand elbow",
     arrows: "r.toeTip down 12",
   },

@@ -22,12 +22,12 @@ export default {
     arrows: "r.heel",
   },
   "seated-heel-raise": {
-    start: "sitting, r.hand on r.knee back 7 up 10, r.hand grip",
-    moves: "lift r.heel, r.ankle -32",
+    start: "sitting, l.knee 72, r.hand on r.knee back 9 up 8, r.hand grip",
+    moves: "lift r.heel, r.ankle -36",
     play: "slow-back",
     props: "weight r.hand",
     show: "r.calf",
-    view: "75 6",
+    view: "82 6",
     arrows: "r.heel",
   },
   "bent-knee-heel-raise": {

@@ -43,7 +43,7 @@ export default {
     moves: ["r.toes 45", "r.toes -25"],
     play: "cycle",
     show: "r.toes",
-    view: "5 28",
+    view: "-3 36",
     zoom: "belly knee r.toeTip hand l.middle elbow",
     arrows: "r.toeTip down 8",
     still: 1,
