@@ -54,7 +54,7 @@ export default {
     arrows: "r.ankle, forehead",
   },
   "seated-lean-back": {
-    start: "sitting, lift pelvis, buttock on chair, arm crossed",
+    start: "sitting-edge, arm crossed",
     moves: "body -22, lumbar 0, thoracic 0",
     show: "abs",
     arrows: "forehead",

@@ -4,7 +4,7 @@ export default {
   "prone-press-up": {
     start: "prone-hands",
     moves:
-      "lift chest, lumbar -36, thoracic -6, blade up 4, elbow 24, neck -4, shoulder ~42 out ~10 turn ~15, move pelvis back 3",
+      "lift chest, lumbar -36, thoracic -6, blade up 4, elbow 24, neck -4, shoulder ~42 out ~10 turn ~15",
     show: "lowBack",
     arrows: "upperBack",
   },
@@ -39,7 +39,7 @@ export default {
     arrows: "r.hip push left",
   },
   "seated-forward-bend": {
-    start: "sitting, lift pelvis, buttock on chair, hip out 22",
+    start: "sitting-edge, hip out 22",
     moves: [
       "body 25, lumbar 22, thoracic 18, neck 15, hand on shin",
       "body 42, lumbar 38, thoracic 28, neck 20, hand on ankle up 4",
@@ -49,7 +49,7 @@ export default {
     arrows: "upperBack",
   },
   "slouch-and-overcorrect": {
-    start: "sitting, lift pelvis, buttock on chair, body -20, lumbar 26, thoracic 28, neck -18, tuck -0.8",
+    start: "sitting-edge, body -20, lumbar 26, thoracic 28, neck -18, tuck -0.8",
     moves: "body 20, lumbar -26, thoracic -2, neck 4, tuck 0.6",
     show: "lowBack",
     arrows: "crown",

@@ -10,7 +10,7 @@ export default {
     arrows: "pelvis, head",
   },
   "seated-hip-hinge": {
-    start: "sitting, lift pelvis, buttock on chair, arm crossed",
+    start: "sitting-edge, arm crossed",
     moves: "body 40, lumbar 0, thoracic 0",
     show: "lowBack",
     arrows: "forehead",

@@ -3,7 +3,7 @@ import type { Movements } from "../../figure/movement";
 export default {
   "seated-pelvic-tilt": {
     start:
-      "sitting, lift pelvis, buttock on chair, shoulder ~5 out ~45 turn ~-60, elbow ~100, hand on waist ahead 5, pelvis 20, body 8, lumbar -8",
+      "sitting-edge, shoulder ~5 out ~45 turn ~-60, elbow ~100, hand on waist ahead 5, pelvis 20, body 8, lumbar -8",
     moves: "pelvis -22, body -8, lumbar 8, thoracic 8",
     show: "lowBack",
     view: "100 7",
@@ -61,8 +61,7 @@ export default {
     still: 2,
   },
   "seated-ball-roll-away": {
-    start:
-      "sitting, lift pelvis, buttock on chair, hip out 28, body 22, shoulder 60 out -4, elbow 8 turn -85, wrist -35, hand flat",
+    start: "sitting-edge, hip out 28, body 22, shoulder 60 out -4, elbow 8 turn -85, wrist -35, hand flat",
     moves: [
       "body 35, lumbar 9, thoracic 5, shoulder ~105, elbow 5, wrist -22, move hand up 0",
       "body 48, lumbar 18, thoracic 10, shoulder ~150, elbow 3, wrist -10, move hand up 0",
