@@ -11,5 +11,5 @@ if (!isInstallInClone) {
   // The outer npm's settings, such as --global or --dry-run, are not meant for our own install.
   for (const name of ["global", "prefix", "local_prefix", "dry_run"])
     delete process.env[`npm_config_${name}`];
-  ensureBuilt();
+  await ensureBuilt();
 }

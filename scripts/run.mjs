@@ -2,6 +2,6 @@
 import path from "node:path";
 import { ensureBuilt, root } from "./setup.mjs";
 
-ensureBuilt();
+await ensureBuilt();
 process.env.CACHE_DIR ??= path.join(root, ".cache");
 await import("../dist/cli.js");

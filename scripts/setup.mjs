@@ -1,6 +1,7 @@
 // Installs and builds whatever is missing or out of date. It runs before any package is installed.
-import { spawnSync } from "node:child_process";
+import { spawn } from "node:child_process";
 import { createHash } from "node:crypto";
+import { once } from "node:events";
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
@@ -8,10 +9,11 @@ import { fileURLToPath } from "node:url";
 export const root = fileURLToPath(new URL("..", import.meta.url));
 
 /** Runs a command line of ours, with the installed tools on PATH. Returns whether it succeeded. */
-export function succeeds(commandLine, environment = {}) {
+export async function succeeds(commandLine) {
   const PATH = [path.join(root, "node_modules", ".bin"), process.env.PATH].join(path.delimiter);
-  const env = { ...process.env, PATH, ...environment };
-  return spawnSync(commandLine, { cwd: root, env, shell: true, stdio: "inherit" }).status === 0;
+  const env = { ...process.env, PATH };
+  const [status] = await once(spawn(commandLine, { cwd: root, env, shell: true, stdio: "inherit" }), "exit");
+  return status === 0;
 }
 
 function fingerprint(inputs) {
@@ -24,17 +26,17 @@ function fingerprint(inputs) {
   return hash.digest("hex");
 }
 
-function ensure({ doing, commandLine, inputs, stamp, salt = "" }) {
+async function ensure({ doing, commandLine, inputs, stamp, salt = "" }) {
   const stampFile = path.join(root, stamp);
   const wanted = fingerprint(inputs) + salt;
   if (existsSync(stampFile) && readFileSync(stampFile, "utf8") === wanted) return;
   console.log(`${doing}…`);
-  if (!succeeds(commandLine)) process.exit(1);
+  if (!(await succeeds(commandLine))) process.exit(1);
   writeFileSync(stampFile, wanted);
 }
 
-export function ensureInstalled() {
-  ensure({
+async function ensureInstalled() {
+  await ensure({
     doing: "Installing packages (a few minutes, the first time)",
     commandLine: `npm ${existsSync(path.join(root, "node_modules")) ? "install --no-save" : "ci"} --include=dev`,
     inputs: ["package-lock.json"],
@@ -43,16 +45,16 @@ export function ensureInstalled() {
   });
 }
 
-export function ensureBuilt() {
-  ensureInstalled();
+export async function ensureBuilt() {
+  await ensureInstalled();
   const common = ["shared", "scripts", "package.json", "package-lock.json"];
-  ensure({
+  await ensure({
     doing: "Building the server",
     commandLine: "tsx scripts/build-server.ts",
     inputs: ["server", "catalogue", ...common],
     stamp: "dist/.server-built",
   });
-  ensure({
+  await ensure({
     doing: "Building the browser app (a minute or two, the first time)",
     commandLine: "tsx scripts/export-app.mjs web --compress",
     inputs: ["client", "assets", "public", "app.config.ts", ...common],

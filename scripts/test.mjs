@@ -13,23 +13,30 @@ if (process.env.CI === "true" && missing.length > 0) {
   process.exit(1);
 }
 
-ensureBuilt();
+await ensureBuilt();
 
-const steps = {
-  Format: "prettier --check --log-level warn .",
-  Lint: "eslint --max-warnings 0 .",
-  Types: "tsc -p tsconfig.json",
-  "Rules, server and catalogue": "vitest run",
-  "Phone code": "jest",
-  "iOS and Android bundles": "tsx scripts/export-app.mjs phones",
-  ...(findChromium() && { Browser: "playwright test" }),
-};
+// The checks of one stage run side by side, since each of them uses little more than one core.
+const stages = [
+  {
+    Format: "prettier --check --log-level warn .",
+    Lint: "eslint --max-warnings 0 .",
+    Types: "tsc -p tsconfig.json",
+    "iOS and Android bundles": "tsx scripts/export-app.mjs phones",
+  },
+  { "Rules, server and catalogue": "vitest run" },
+  { "Phone code": "jest" },
+  findChromium() ? { Browser: "playwright test" } : {},
+];
 
-const outcomes = Object.entries(steps).map(([name, commandLine]) => {
+async function check([name, commandLine]) {
   console.log(`\n== ${name}`);
   const startedAt = Date.now();
-  return { name, passed: succeeds(commandLine), seconds: Math.round((Date.now() - startedAt) / 1000) };
-});
+  const passed = await succeeds(commandLine);
+  return { name, passed, seconds: Math.round((Date.now() - startedAt) / 1000) };
+}
+
+const outcomes = [];
+for (const stage of stages) outcomes.push(...(await Promise.all(Object.entries(stage).map(check))));
 
 console.log();
 for (const { name, passed, seconds } of outcomes)

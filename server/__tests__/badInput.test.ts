@@ -104,7 +104,11 @@ describe.each(databases)("bad input on %s", { timeout: 180_000 }, (database) => 
         if (status >= 400) expect.soft(errorCodes[body.code]?.[0], label).toBe(status);
       }
     }
-    for (const key of reads) for (const caller of callersOf(key)) await caller.call(key, inputs[key]?.[0]);
+    for (const key of reads) {
+      // An upload is its sender's alone.
+      const readers = key.startsWith("GET /media") ? [home.therapist] : callersOf(key);
+      for (const reader of readers) await reader.call(key, inputs[key]?.[0]);
+    }
   });
 
   it("gets an answer from every socket event, and the socket lives on", async () => {
