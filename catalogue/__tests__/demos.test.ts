@@ -6,6 +6,7 @@ import { entries } from "../exercises";
 import { faultsOf, nearTwins } from "../figure/checks";
 import { Scene } from "../figure/scene";
 import { movements, movementsByFolder } from "../movements";
+import { unseenIds } from "../seen";
 
 const scenes = new Map();
 function sceneOf(id) {
@@ -26,6 +27,10 @@ describe("the movements", () => {
       expect(faults).toEqual([]);
     },
   );
+
+  it("exist for every entry, and have been looked at in their current form", () => {
+    expect(unseenIds()).toEqual([]);
+  });
 
   it("all differ by more than a few degrees", () => {
     expect(nearTwins(new Map(Object.keys(movements).map((id) => [id, sceneOf(id)])))).toEqual([]);
