@@ -50,9 +50,10 @@ export const ExerciseGrid = memo(function ExerciseGrid(props: ExerciseGridProps)
     void list.current?.scrollToIndex({ index: activeIndex, viewPosition: 0.5, animated: false });
   }, [activeIndex]);
 
+  const isNewTitle = title !== "" && exercises[0]?.title.toLowerCase() !== title.toLowerCase();
   const create = {
     icon: "plus" as const,
-    label: title ? t("exercises.createNamed", { title }) : t("exercises.create"),
+    label: isNewTitle ? t("exercises.createNamed", { title }) : t("exercises.create"),
     onPress: () => onCreate(title),
   };
   const widen = hidden > 0 && (

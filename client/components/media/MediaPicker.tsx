@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Field, type FieldProps } from "@/components/Field";
+import { IconButton } from "@/components/IconButton";
 import { Stack } from "@/components/Stack";
 import { radius } from "@/constants/theme";
 import { errorCodeText, errorText } from "@/lib/errorText";
@@ -77,7 +78,12 @@ export function MediaPicker({
         />
         {children}
         {value ? (
-          <Button compact variant="danger" label={t("common.remove")} onPress={() => onChange(null, null)} />
+          <IconButton
+            icon="trash-2"
+            color="error"
+            label={t("common.remove")}
+            onPress={() => onChange(null, null)}
+          />
         ) : null}
       </Stack>
     </Field>

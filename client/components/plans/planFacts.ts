@@ -15,8 +15,10 @@ export function periodText(
   t: TFunction,
   format: Format,
 ) {
-  const date = (value: string) =>
-    format.date(value, value.slice(0, 4) === today.slice(0, 4) ? "short" : "medium");
+  const isThisYear = [plan.startDate, plan.endDate ?? today].every((day) =>
+    day.startsWith(today.slice(0, 4)),
+  );
+  const date = (value: string) => format.date(value, isThisYear ? "short" : "medium");
   if (plan.endDate) return `${date(plan.startDate)} – ${date(plan.endDate)}`;
   return t("plans.from", { date: date(plan.startDate) });
 }

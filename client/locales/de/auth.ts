@@ -59,9 +59,9 @@ export default {
     taxId: "Steuernummer",
     taxRate: "Standard-Steuersatz",
     taxRateHint:
-      "Von 0 bis 25 %. Verordnete Behandlungen sind oft steuerfrei; fragen Sie Ihre Steuerberatung.",
+      "Von 0 bis 25\u00a0%. Verordnete Behandlungen sind oft steuerfrei; fragen Sie Ihre Steuerberatung.",
     exemption: "Hinweis zur Steuerbefreiung",
-    exemptionHint: "Steht auf Rechnungen mit 0 %.",
+    exemptionHint: "Steht auf Rechnungen mit 0\u00a0%.",
     currency: "Währung",
     euro: "Euro (EUR)",
     prefix: "Präfix der Rechnungsnummer",

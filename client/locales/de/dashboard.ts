@@ -3,7 +3,7 @@ export default {
     appointments: "Termine heute",
     videos: "Videos zu prüfen",
     chats: "Ungelesene Chats",
-    low: "Adhärenz unter 50 %",
+    low: "Adhärenz unter 50\u00a0%",
   },
   empty: {
     title: "Willkommen in Ihrer Praxis",
@@ -12,7 +12,7 @@ export default {
     import: "Patientenliste importieren",
   },
   appointments: { title: "Heutige Termine", none: "Heute keine Termine.", completed: "Erledigt" },
-  low: { title: "Unter 50 % in den letzten 7 Tagen", none: "Niemand liegt unter 50 %." },
+  low: { title: "Unter 50\u00a0% in den letzten 7 Tagen", none: "Niemand liegt unter 50\u00a0%." },
   ending: { title: "Bald endende Pläne", lastDay: "Letzter Tag: {{day}}" },
   comments: "Neue Kommentare",
 };

@@ -49,7 +49,7 @@ export default {
     addressHint: "Sie gehört auf die Rechnung und wird in der Akte gespeichert.",
     noTaxId: "Ihre Praxis hat noch keine Steuernummer. Sie können sie zuerst in den Einstellungen eintragen.",
     noExemption:
-      "Bei 0 % nennt die Rechnung die EU-Steuerbefreiung für Heilbehandlungen. Eigenen Text tragen Sie in den Einstellungen ein.",
+      "Bei 0\u00a0% nennt die Rechnung die EU-Steuerbefreiung für Heilbehandlungen. Eigenen Text tragen Sie in den Einstellungen ein.",
     done: "Rechnung ausgestellt",
   },
   pay: {

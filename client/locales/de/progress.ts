@@ -30,7 +30,7 @@ export default {
     justStartedRule:
       "Bisher waren weniger als sieben Tage verordnet, das Ziel gilt aber für eine ganze Woche.",
     capRule:
-      "Nur die Summe ist auf 100 % begrenzt, eine Übung kann also eine andere ausgleichen. Die Tabelle zeigt jede einzeln.",
+      "Nur die Summe ist auf 100\u00a0% begrenzt, eine Übung kann also eine andere ausgleichen. Die Tabelle zeigt jede einzeln.",
     notJoined: "Häkchen von einem Übungsblatt können Sie unten in der Tabelle eintragen.",
     lastPain: "Letzter Schmerzwert",
     run: "Wochen in Folge im Ziel",
@@ -46,7 +46,7 @@ export default {
     noPain: "Keine Schmerzwerte in diesem Zeitraum.",
     partial: "Laufende oder Teilwoche",
     planChange: "Plan geändert",
-    onTarget: "Im Ziel ab 80 %",
+    onTarget: "Im Ziel ab 80\u00a0%",
     weekOf: "Woche vom {{date}}",
     gap: "Kein Plan",
     numbersOf: "Zahlen zeigen: {{title}}",

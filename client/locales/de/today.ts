@@ -118,7 +118,7 @@ export default {
     run_one: "{{count}} Woche im Ziel",
     run_other: "{{count}} Wochen in Folge im Ziel",
     noRun: "Ihre nächste Woche im Ziel kommt",
-    runRule: "Eine Woche ist ab 80 % im Ziel. Ruhetage unterbrechen Ihre Serie nie.",
+    runRule: "Eine Woche ist ab 80\u00a0% im Ziel. Ruhetage unterbrechen Ihre Serie nie.",
     weeks: "Ihre Wochen",
     pain: "Ihr Schmerz",
   },

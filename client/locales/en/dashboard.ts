@@ -3,7 +3,7 @@ export default {
     appointments: "Appointments today",
     videos: "Videos to review",
     chats: "Unread chats",
-    low: "Under 50 % adherence",
+    low: "Under 50\u00a0% adherence",
   },
   empty: {
     title: "Welcome to your practice",
@@ -12,7 +12,7 @@ export default {
     import: "Import a patient list",
   },
   appointments: { title: "Today's appointments", none: "No appointments today.", completed: "Completed" },
-  low: { title: "Under 50 % in the last 7 days", none: "Nobody is under 50 %." },
+  low: { title: "Under 50\u00a0% in the last 7 days", none: "Nobody is under 50\u00a0%." },
   ending: { title: "Plans about to end", lastDay: "Last day: {{day}}" },
   comments: "Recent comments",
 };

@@ -46,7 +46,7 @@ export default {
     addressHint: "An invoice should carry it. It is saved with the patient.",
     noTaxId: "Your practice has no tax ID yet. You can add it in Settings first.",
     noExemption:
-      "At 0 %, the invoice cites the EU's exemption for medical care. Settings takes your own wording.",
+      "At 0\u00a0%, the invoice cites the EU's exemption for medical care. Settings takes your own wording.",
     done: "Invoice issued",
   },
   pay: {

@@ -12,7 +12,7 @@ export default {
   from: "From {{date}}",
   exercises_one: "{{count}} exercise",
   exercises_other: "{{count}} exercises",
-  minutes: "{{count}} min a day",
+  minutes: "{{count}}\u00a0min a day",
   weeks: "{{count}} weeks",
   unknownExercise: "Exercise",
   unsavedHint: "This device holds changes that the patient does not see yet.",

@@ -24,7 +24,7 @@ export default {
       "Target: {{target}}. It adds up how many times a week each exercise is prescribed. If the plan changed in these days, it is their average.",
     justStartedRule: "Fewer than seven days were prescribed so far, but the target is a full week's.",
     capRule:
-      "Only the total is capped at 100 %, so one exercise can make up for another. The grid shows each.",
+      "Only the total is capped at 100\u00a0%, so one exercise can make up for another. The grid shows each.",
     notJoined: "You can enter the ticks from a paper handout in the grid below.",
     lastPain: "Last pain score",
     run: "Weeks on target in a row",
@@ -40,7 +40,7 @@ export default {
     noPain: "No pain scores in this period.",
     partial: "Running or part week",
     planChange: "Plan changed",
-    onTarget: "On target from 80 %",
+    onTarget: "On target from 80\u00a0%",
     weekOf: "Week of {{date}}",
     gap: "No plan",
     numbersOf: "Show numbers: {{title}}",

@@ -116,7 +116,7 @@ export default {
     run_one: "{{count}} week on target",
     run_other: "{{count}} weeks on target in a row",
     noRun: "Your next week on target is ahead",
-    runRule: "A week is on target from 80 %. Rest days never break your run.",
+    runRule: "A week is on target from 80\u00a0%. Rest days never break your run.",
     weeks: "Your weeks",
     pain: "Your pain",
   },

@@ -16,9 +16,15 @@ import { openTab } from "@/navigation/navigationRef";
 import type { VideoSubmission } from "@shared/api/videos";
 
 function VideoSheet({ video, onClose }: { video: VideoSubmission; onClose: () => void }) {
+  const { t } = useTranslation();
   return (
     <Sheet broad title={useVideoTitle(video)} onClose={onClose}>
       <MediaVideo autoPlay path={video.storagePath} />
+      {video.rating !== null && (
+        <Text variant="label">
+          {t("videos.rating")}: {t("videos.outOfFive", { rating: video.rating })}
+        </Text>
+      )}
       {video.feedback && <Text>{video.feedback}</Text>}
     </Sheet>
   );
