@@ -103,7 +103,13 @@ export class Scene {
 
   figureAt({ stretch, share }: Moment): Figure {
     const pose = this.motion.poseAt(stretch, share);
-    return { pose, skeleton: placeBones(pose), camera: this.camera, look: this.look };
+    return {
+      pose,
+      skeleton: placeBones(pose),
+      camera: this.camera,
+      look: this.look,
+      progress: stretch + share,
+    };
   }
 
   /** The figure with its props and highlights, from back to front. */
@@ -119,9 +125,7 @@ export class Scene {
     const tops = this.furniture
       .filter(({ name }) => /bed|table|counter/.test(name))
       .map(({ name }) => surfaces[name]!.height!);
-    const props = this.props.flatMap((prop) =>
-      propLayers(prop, this.camera, figure.skeleton, this.start, tops),
-    );
+    const props = this.props.flatMap((prop) => propLayers(prop, figure, this.start, tops));
     const layers = backToFront([...body, ...props], figure);
     for (const highlight of this.highlights) {
       const index = layers.findLastIndex(({ name }) => highlight.layers.includes(name));

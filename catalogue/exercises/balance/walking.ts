@@ -174,7 +174,7 @@ export const walking: Entry[] = [
       title: "Figure-of-eight walk",
       aliases: ["figure 8 walking", "walk and turn", "curved path walking"],
       steps: [
-        "Choose two spots on the floor about two metres apart.",
+        "Choose two spots on the floor about two paces apart.",
         "Walk round one of them.",
         "Cross the middle and walk round the other in the opposite direction.",
       ],
@@ -184,7 +184,7 @@ export const walking: Entry[] = [
       title: "Achtergang",
       aliases: ["Acht gehen", "Kurvengehen", "Gehen mit Richtungswechsel"],
       steps: [
-        "Wählen Sie zwei Punkte am Boden, etwa zwei Meter auseinander.",
+        "Wählen Sie zwei Punkte am Boden, etwa zwei Schritte auseinander.",
         "Gehen Sie um den ersten herum.",
         "Kreuzen Sie die Mitte und umrunden Sie den zweiten in Gegenrichtung.",
       ],

@@ -48,7 +48,7 @@ export const jaw: Entry[] = [
       steps: [
         "Sit with your teeth slightly apart.",
         "Press two fingers against one side of your chin and keep your jaw from moving.",
-        "Next time press from the other side, then from below.",
+        "Let go, then do the same from the other side.",
       ],
       cue: "Use only the pressure you would put on a ripe peach.",
     },
@@ -58,7 +58,7 @@ export const jaw: Entry[] = [
       steps: [
         "Lassen Sie im Sitzen die Zähne leicht geöffnet.",
         "Drücken Sie mit zwei Fingern seitlich ans Kinn und halten Sie den Kiefer still.",
-        "Drücken Sie danach von der anderen Seite, dann von unten.",
+        "Lassen Sie locker und drücken Sie dann von der anderen Seite.",
       ],
       cue: "Drücken Sie nur so fest wie auf einen reifen Pfirsich.",
     },

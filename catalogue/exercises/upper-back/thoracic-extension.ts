@@ -208,7 +208,7 @@ export const thoracicExtension: Entry[] = [
       title: "Kneeling elbows-on-chair stretch",
       aliases: ["bench thoracic extension", "bench T-spine mobilisation", "butcher's block stretch"],
       steps: [
-        "Kneel facing a chair and set your elbows on the seat, palms together.",
+        "Kneel facing a chair or stool and set your elbows on the seat, palms together.",
         "Move your hips back and let your chest drop below the seat.",
         "Bend your elbows to bring your hands towards your neck, and hold.",
       ],
@@ -218,7 +218,7 @@ export const thoracicExtension: Entry[] = [
       title: "BWS-Dehnung mit Ellenbogen auf dem Stuhl",
       aliases: ["BWS-Extension im Kniestand", "Bankdehnung Brustwirbelsäule"],
       steps: [
-        "Knien Sie vor einem Stuhl und setzen Sie die Ellenbogen auf die Sitzfläche, die Hände aneinander.",
+        "Knien Sie vor einem Stuhl oder Hocker und setzen Sie die Ellenbogen auf die Sitzfläche, die Hände aneinander.",
         "Schieben Sie das Gesäß zurück und lassen Sie die Brust sinken.",
         "Führen Sie die Hände Richtung Nacken und halten Sie.",
       ],

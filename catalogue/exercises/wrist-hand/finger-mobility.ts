@@ -144,7 +144,7 @@ export const fingerMobility: Entry[] = [
       title: "Middle joint blocking",
       aliases: ["PIP blocking", "blocked PIP flexion"],
       steps: [
-        "Turn the sore hand palm up.",
+        "Hold the sore hand up with the fingers straight.",
         "With your other hand, hold the stiff finger just below its middle joint.",
         "Bend the middle joint as far as you can, then straighten it.",
       ],
@@ -154,7 +154,7 @@ export const fingerMobility: Entry[] = [
       title: "Mittelgelenk isoliert beugen",
       aliases: ["PIP-Blocking", "Blockierübung Fingermittelgelenk"],
       steps: [
-        "Drehen Sie die betroffene Hand mit der Handfläche nach oben.",
+        "Heben Sie die betroffene Hand mit gestreckten Fingern vor sich an.",
         "Halten Sie den steifen Finger mit der anderen Hand knapp unter dem Mittelgelenk fest.",
         "Beugen Sie das Mittelgelenk so weit wie möglich und strecken Sie es wieder.",
       ],

@@ -45,20 +45,22 @@ function legs(camera: Camera, low: Vector, high: Vector, top: number): Shape[] {
 }
 
 /** `facing` leads from the backrest to the front edge, along x or z. */
-function chair(camera: Camera, middle: Vector, facing: Vector): ReturnType<Builder> {
+function chair(camera: Camera, middle: Vector, facing: Vector, top = 90): ReturnType<Builder> {
   const [low, high] = boundsOf([atHeight(middle, 40.5)], [20, 1.5, 20]);
   const across: Vector = [Math.abs(facing[2]), 0, Math.abs(facing[0])];
   const rear = add(atHeight(middle, 0), facing, -18.5);
   const slab = (centre: Vector, half: Vector) =>
     box(camera, subtract(centre, half), add(centre, half), colours.wood);
   const back = [
-    ...[-18.5, 18.5].flatMap((shift) => slab(atHeight(add(rear, across, shift), 65), [1.5, 24, 1.5])),
-    ...slab(atHeight(rear, 82), add([1.5, 8, 1.5], across, 18.5)),
+    ...[-18.5, 18.5].flatMap((shift) =>
+      slab(atHeight(add(rear, across, shift), (top + 40) / 2), [1.5, (top - 42) / 2, 1.5]),
+    ),
+    ...slab(atHeight(rear, top - 8), add([1.5, 8, 1.5], across, 18.5)),
   ];
   const seat = [...legs(camera, low, high, 40), ...box(camera, low, high, colours.wood)];
   return {
     shapes: dot(facing, camera.toward) > 0 ? [...back, ...seat] : [...seat, ...back],
-    extent: [atHeight(low, 0), atHeight(high, 0), atHeight(rear, 90)],
+    extent: [atHeight(low, 0), atHeight(high, 0), atHeight(rear, top)],
   };
 }
 
@@ -113,6 +115,14 @@ const builders: Record<string, Builder> = {
       return chair(camera, add(centre, [-11, 0, 0]), [1, 0, 0]);
     const outward = mainDirection(away);
     return chair(camera, add(centre, outward, 6), mix(outward, [0, 0, 0], 2));
+  },
+  lowChair: ({ camera, centre }) => chair(camera, add(centre, [7, 0, 0]), [1, 0, 0], 74),
+  stool: ({ camera, centre }) => {
+    const [low, high] = boundsOf([atHeight(centre, 40.5)], [18, 1.5, 20]);
+    return {
+      shapes: [...legs(camera, low, high, 40), ...box(camera, low, high, colours.wood)],
+      extent: [atHeight(low, 0), high],
+    };
   },
   chairBack: ({ camera, centre, away }) =>
     chair(camera, add(centre, mainDirection(away), 20), mainDirection(away)),

@@ -7,9 +7,10 @@ import { add, distance, mean, mix, orient, subtract, unit, type Vector } from ".
 import { ball, type Camera } from "./camera";
 import { furnitureNames, type Touch } from "./furniture";
 import { kneeLoop } from "./knee-loop";
+import { crate, huggedCushion, kettlebell, kneeCushion, looseBall } from "./loads";
 import { colours } from "./palette";
 import { parsePlaces, whereIs, type Place } from "./places";
-import type { Layer } from "./sections";
+import type { Figure, Layer } from "./sections";
 import { hull, type Shape } from "./shapes";
 import { atHeight, boundsOf, box, cylinder, pillow, sphere } from "./solids";
 
@@ -27,8 +28,9 @@ interface Held extends Prop {
   startPoints: Vector[];
   /** The height of the floor, bed or table below it. */
   base: number;
+  progress: number;
 }
-type Drawer = (held: Held) => Layer[];
+export type Drawer = (held: Held) => Layer[];
 
 export const PULLEY_HEIGHT = 175;
 const BEHIND_ALL = -500;
@@ -211,6 +213,11 @@ const props: Record<string, [equipment: Equipment | null, draw: Drawer]> = {
       return [layer(centre, sphere(camera, centre, size, colours.ball))];
     },
   ],
+  looseBall: ["ball", looseBall],
+  kettlebell: ["weight", kettlebell],
+  crate: ["weight", crate],
+  huggedCushion: ["cushion", huggedCushion],
+  kneeCushion: ["cushion", kneeCushion],
   bigBall: ["gym_ball", round(colours.gymBall, 27)],
   putty: [
     "putty",
@@ -285,6 +292,8 @@ const props: Record<string, [equipment: Equipment | null, draw: Drawer]> = {
 
 const furnitureEquipment: Record<string, Equipment> = {
   chair: "chair",
+  lowChair: "chair",
+  stool: "chair",
   chairBack: "chair",
   table: "table",
   counter: "table",
@@ -323,13 +332,12 @@ export function parseProps(text: string | undefined, start: Skeleton) {
 
 export function propLayers(
   prop: Prop,
-  camera: Camera,
-  skeleton: Skeleton,
+  { camera, skeleton, progress }: Figure,
   start: Skeleton,
   tops: number[],
 ): Layer[] {
   const points = prop.places.map((place) => whereIs(place, skeleton, start));
   const startPoints = prop.places.map((place) => whereIs(place, start, start));
   const base = Math.max(0, ...tops.filter((top) => top < startPoints[0]![1]));
-  return props[prop.name]![1]({ ...prop, camera, skeleton, points, startPoints, base });
+  return props[prop.name]![1]({ ...prop, camera, skeleton, points, startPoints, base, progress });
 }

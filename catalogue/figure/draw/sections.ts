@@ -22,6 +22,8 @@ export interface Figure {
   skeleton: Skeleton;
   camera: Camera;
   look: Look;
+  /** Counted in poses: 1.5 is halfway through the second move. */
+  progress: number;
 }
 
 /** Shapes that are sorted by depth as one. */

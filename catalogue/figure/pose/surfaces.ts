@@ -34,6 +34,8 @@ export const surfaces: Record<string, Surface> = {
   roller: onTop(15),
   step: onTop(18),
   chair: onTop(42),
+  lowChair: onTop(42),
+  stool: onTop(42),
   bed: onTop(55),
   gymBall: onTop(52, `shoulder ~50, elbow ~20, ${PALM_DOWN}`),
   table: onTop(72, `shoulder ~30 out ~8, elbow ~55, ${PALM_DOWN}`, true),

@@ -37,8 +37,8 @@ export default {
     moves: "r.ankle -26, r.toes 70",
     play: "hold",
     show: "r.sole",
-    view: "3 34",
-    zoom: "crown knee r.toeTip l.hand elbow",
+    view: "22 32",
+    zoom: "crown r.knee r.toeTip l.hand elbow l.calf",
     arrows: "r.toeTip down 12",
   },
   "step-calf-stretch": {

@@ -39,14 +39,15 @@ export default {
   },
   "big-toe-mobilisation": {
     start:
-      "sitting, l.hip out 0, lift r.foot, r.hip 134 out 20 turn 75, r.knee 108, body 14, r.ankle -48, r.middle on r.instep up 2, l.shoulder ~35 out ~55 turn ~-20, l.wrist ~35, l.hand pinch, l.index on r.toeTip up 3 back 1",
-    moves: ["r.toes 45", "r.toes -25"],
+      "sitting, l.hip out 0, lift r.foot, r.hip 134 out 20 turn 75, r.knee 108, body 14, r.ankle -35, r.middle on r.instep up 2, l.shoulder ~20 out ~55 turn ~-20, l.wrist ~35, l.hand fist, l.index 40 mid 25 tip 10, l.thumb on index, l.index on r.toeTip up 4",
+    moves: ["r.bigToe 55, l.index on r.toeTip up 4 right 3", "r.bigToe -35, l.index on r.toeTip up 4 left 2"],
     play: "cycle",
-    show: "r.toes",
-    view: "-3 36",
-    zoom: "belly knee r.toeTip hand l.middle elbow",
-    arrows: "r.toeTip down 8",
+
+    view: "22 50",
+    zoom: "r.calf r.toeTip l.hand l.wrist r.hand l.knee",
+    arrows: "l.index",
     still: 1,
+    show: "r.toes",
   },
   "toe-pick-up": {
     start: "sitting, l.knee 110, lift r.toes, r.ankle 10, r.toes 10",

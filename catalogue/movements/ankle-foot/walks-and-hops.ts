@@ -12,6 +12,7 @@ export default {
     show: "calf",
     arrows: "pelvis",
     still: 2,
+    props: "counter pelvis left 50 pelvis left 50 ahead 80",
   },
   "heel-walk": {
     start: "standing, lift toes, ankle 30, knee 0, hip 8, elbow 25",
@@ -22,9 +23,10 @@ export default {
     ],
     play: "once",
     show: "shin",
-    zoom: "legs",
+
     arrows: "pelvis down 15 back 30",
     still: 2,
+    props: "counter pelvis left 50 pelvis left 50 ahead 80",
   },
   "toe-push-off": {
     start: "standing, r.hip -12, l.hip 14, l.knee 3, l.shoulder ~25 out ~25, l.hand on counter",

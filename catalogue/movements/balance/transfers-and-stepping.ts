@@ -78,12 +78,18 @@ export default {
     still: 1,
   },
   "pick-up-from-the-floor": {
-    start: "standing, hip out 6 turn 10, l.shoulder ~20 out ~20, l.hand on chairBack, r.hand cup",
-    moves: "knee 120, hip ~130, body ~48, lumbar 14, thoracic 12, neck -10, r.shoulder 76, r.elbow 5",
-    props: "ball r.toeTip ahead 12 right 6 up 4 size 6 fixed",
+    start: "standing, hip out 6 turn 10, l.shoulder ~20 out ~20, l.hand on chairBack, r.hand flat",
+    moves: [
+      "knee 120, hip 116, body ~42, lumbar 14, thoracic 12, neck -10, r.shoulder 79, r.elbow 5",
+      "knee 120, hip 116, body ~42, lumbar 14, thoracic 12, neck -10, r.shoulder 70, r.elbow 5, r.hand cup, quick",
+      "knee 0, hip 0, body ~0, lumbar 0, thoracic 0, neck 0, r.shoulder 0, r.elbow 45",
+    ],
+    props:
+      "looseBall r.toeTip ahead 12 right 6 up 5 fixed r.toeTip ahead 12 right 6 up 5 fixed r.hand down 6 r.hand size 7",
     show: "quads",
     view: "70 8",
     arrows: "r.hand",
+    still: 1,
   },
   "half-kneel-to-stand": {
     start:

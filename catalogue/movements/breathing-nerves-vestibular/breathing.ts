@@ -35,9 +35,9 @@ export default {
     arrows: "chin push ahead ahead 20 up 3",
   },
   "supported-cough": {
-    start: "sitting, ribs 0.8, r.hand on belly ahead 9 up 4, l.hand on belly ahead 9 down 4, hand flat",
+    start: "sitting, ribs 0.8, r.hand on belly ahead 10 up 8, l.hand on belly ahead 10, hand flat",
     moves: "ribs -0.7, jaw 0.7, thoracic 14, body 4, quick",
-    props: "softPad belly ahead 9 up 3 right 2 size 12",
+    props: "huggedCushion belly ahead 13 up 5",
     view: "35 8",
     zoom: "upper",
     arrows: "r.hand push back ahead 32",

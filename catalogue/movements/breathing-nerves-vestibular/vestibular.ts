@@ -17,7 +17,7 @@ export default {
       "body side -80, hip ~70, l.shoulder 70, l.elbow 80, hold",
     ],
     play: "cycle",
-    view: "front",
+    view: "0 22",
     arrows: "crown",
     still: 1,
   },

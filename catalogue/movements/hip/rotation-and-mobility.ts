@@ -81,9 +81,9 @@ export default {
   },
   "adductor-rock-back": {
     start: "all-fours, lift r.leg, r.hip ~80 out ~58, r.knee 0, r.foot on floor",
-    moves: "move pelvis back 22, r.knee 0",
+    moves: "move pelvis back 28, r.knee 0",
     show: "r.adductors",
-    view: "152 22",
+    view: "40 22",
     arrows: "pelvis",
   },
   "foam-roll-outer-thigh": {

@@ -13,7 +13,7 @@ export default {
     moves: "lift l.foot, l.hip 107, l.knee 112, r.hip ~115 out ~35, hand on l.backOfThigh, hand cup",
     play: "hold",
     show: "r.glutes",
-    view: "42 38",
+    view: "65 22",
     arrows: "l.knee",
   },
   "butterfly-stretch": {
@@ -87,7 +87,7 @@ export default {
     moves: "move pelvis back 12, knee 112",
     play: "hold",
     show: "adductors",
-    view: "156 30",
+    view: "180 45",
     arrows: "pelvis",
   },
   "pigeon-stretch": {
@@ -96,7 +96,7 @@ export default {
     moves: "body -12, lumbar 0, r.hip ~145, l.hip ~0, shoulder ~125, elbow ~50",
     play: "hold",
     show: "r.glutes",
-    view: "75 18",
+    view: "50 28",
     arrows: "upperBack",
   },
   "lizard-stretch": {

@@ -48,11 +48,13 @@ export default {
     arrows: "r.heel",
   },
   "prone-knee-hang": {
-    start: "prone-bed, lift leg, thigh on bed up 2, knee 25",
-    moves: "knee 0, slow",
+    start: "prone-bed, lift leg, thigh on bed up 2, l.knee 0, r.knee 25",
+    moves: "r.knee 0, slow",
     play: "hold",
-    props: "towelRoll under r.thigh back 8 size 3",
+    props: "towelRoll under r.thigh back 8 size 4",
     show: "r.knee",
+    arrows: "r.toeTip",
+    view: "80 10",
   },
   "gym-ball-knee-roll-in": {
     start: "supine, hip ~32, knee 8, ankle -10, heel slides floor up 48",

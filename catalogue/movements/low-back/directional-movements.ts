@@ -4,9 +4,9 @@ export default {
   "prone-press-up": {
     start: "prone-hands",
     moves:
-      "lift chest, lumbar -36, thoracic -6, blade up 4, elbow 24, neck -4, shoulder ~42 out ~10 turn ~15",
+      "lift chest, lumbar -30, thoracic -6, blade up 4, elbow ~45, neck -4, shoulder ~34 out ~14 turn ~18",
     show: "lowBack",
-    arrows: "upperBack",
+    arrows: "crown",
   },
   "standing-back-extension": {
     start: "standing, hip out 5, shoulder ~-45 out ~20 turn ~-40, elbow ~90, hand on buttock up 10",

@@ -31,13 +31,13 @@ export default {
   },
   "lifting-from-the-floor": {
     start:
-      "standing, step r.foot right 12, step l.foot left 12, hip 138 out ~24, knee 118, lumbar 10, thoracic 6, shoulder 68 out -12, elbow 0 turn -85, hand grip",
+      "standing, step r.foot right 12, step l.foot left 12, hip 138 out ~24, knee 118, lumbar 10, thoracic 6, shoulder 72 out -2, elbow 0 turn 0, hand cup",
     moves: [
-      "hip 70 out ~14, knee 60, lumbar 0, thoracic 0, shoulder 30, elbow 30 turn -60",
-      "hip 0 out ~9, knee 0, shoulder 0 out 4 turn -36, elbow 85 turn 0",
+      "hip 70 out ~14, knee 60, lumbar 0, thoracic 0, shoulder 35, elbow 30",
+      "hip 0 out ~9, knee 0, shoulder 0 out 4 turn -8, elbow 70",
     ],
     show: "quads, glutes",
-    props: "weight hand size 6.5",
+    props: "crate hand",
     view: "55 10",
     arrows: "upperBack",
     still: 1,
@@ -60,12 +60,12 @@ export default {
     arrows: "upperBack",
   },
   "kettlebell-swing": {
-    start: "standing, hip 90 out 12 turn 12, knee 35, shoulder 32 out -14, elbow 0 turn -85, hand grip",
+    start: "standing, hip 90 out 14 turn 12, knee 35, shoulder 45 out -14, elbow 0 turn -85, hand grip",
     moves: "hip 0, knee 0, shoulder 85, quick",
     show: "glutes, hamstrings",
-    props: "weight hand size 6",
-    view: "72 8",
-    arrows: "r.hand",
+    props: "kettlebell hand",
+    view: "62 8",
+    arrows: "r.hand ahead 22",
   },
   "jefferson-curl": {
     start: "standing, shoulder 16 out -12, elbow 0 turn -85, hand grip",

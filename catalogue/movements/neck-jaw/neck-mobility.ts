@@ -1,7 +1,12 @@
 import type { Movements } from "../../figure/movement";
 
 export default {
-  "chin-tuck": { start: "sitting, tuck -0.5", moves: "tuck 1", show: "neckFront", zoom: "head" },
+  "chin-tuck": {
+    start: "sitting, lift pelvis, pelvis on stool, tuck -0.5",
+    moves: "tuck 1",
+    show: "neckFront",
+    zoom: "head",
+  },
   "neck-rotation": {
     start: "sitting",
     moves: ["neck turn 65", "neck turn 0", "neck turn -65"],
@@ -17,7 +22,7 @@ export default {
     moves: ["neck 42, nod 10", "neck -42, nod -10"],
     play: "cycle",
     show: "neckBack",
-    zoom: "head chest",
+    zoom: "crown nose pelvis",
     arrows: "nose",
     still: 1,
   },
@@ -43,11 +48,11 @@ export default {
   },
   "towel-assisted-neck-rotation": {
     start:
-      "sitting, l.hand on chest ahead 3 right 6 down 6, l.hand grip, r.shoulder ~70 out ~0, r.elbow ~110, r.hand on nose ahead 10 right 4 down 4, r.hand grip",
+      "sitting, lift pelvis, pelvis on stool, l.hand on chest ahead 3 right 6 down 6, l.hand grip, r.shoulder ~55 out ~20, r.elbow ~110, r.hand on nose ahead 10 right 10 down 5, r.hand grip",
     moves:
-      "neck turn 50, r.shoulder ~70 out ~30, r.elbow ~120, r.hand on nose ahead 2 right 12 down 3, r.hand grip",
-    props: "strap l.hand l.hand up 22 back 11 right 2 neck nose back 7 left 7 down 2 r.hand size 2.6",
-    view: "-12 8",
+      "neck turn 50, r.shoulder ~60 out ~45, r.elbow ~120, r.hand on nose ahead 2 right 14 down 4, r.hand grip",
+    props: "strap l.hand l.hand up 21 back 16 neck nose back 7 left 7 down 2 r.hand size 2.6",
+    view: "-25 6",
     zoom: "head chest elbow",
     arrows: "nose up 17",
   },

@@ -11,7 +11,7 @@ export default {
   "pelvic-floor-with-breathing": {
     start: "side-lying, hip 45, knee 80, r.hip out 4, r.hand on belly, belly 1, pelvicFloor -0.4",
     moves: "belly -0.4, pelvicFloor 0.8, slow",
-    props: "softPad knee size 7",
+    props: "kneeCushion knee",
     show: "pelvicFloor",
     arrows: "none",
   },

@@ -2,11 +2,11 @@ import type { Movements } from "../../figure/movement";
 
 export default {
   "scapular-squeeze": {
-    start: "sitting, arm bent, blade ahead 4, shoulder 8",
+    start: "sitting, lift pelvis, pelvis on stool, arm bent, blade ahead 4, shoulder 8",
     moves: "blade ahead -5, shoulder -15 turn 15",
     show: "blade",
-    view: "155 18",
-    zoom: "upper",
+    view: "170 12",
+    zoom: "crown pelvis elbow hand",
     arrows: "shoulder push in",
     play: "hold",
   },

@@ -3,10 +3,10 @@ import type { Movements } from "../../figure/movement";
 export default {
   "thoracic-extension-over-chair": {
     start:
-      "sitting, body -3, shoulder ~105 out ~45 turn ~-10, elbow ~135, hand on head out 3 down 2, hand flat",
+      "sitting, lift pelvis, pelvis on lowChair, body -3, shoulder ~105 out ~45 turn ~-10, elbow ~135, hand on head out 3 down 2, hand flat",
     moves: "thoracic -28, body -3, neck -8",
     show: "upperBack",
-    view: "105 8",
+    view: "side",
     arrows: "r.elbow",
   },
   "foam-roller-thoracic-extension": {
@@ -46,7 +46,7 @@ export default {
     arrows: "upperBack",
   },
   "kneeling-elbows-on-chair-stretch": {
-    start: "kneeling, body 62, hip ~65, shoulder ~105 out -4, elbow 70, hand flat, elbow on chair",
+    start: "kneeling, body 62, hip ~65, shoulder ~105 out -4, elbow 70, hand flat, elbow on stool",
     moves: "shoulder ~165, body ~84, hip ~105, thoracic -12, elbow 135",
     play: "hold",
     show: "upperBack, lats",

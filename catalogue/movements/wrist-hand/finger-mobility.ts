@@ -7,7 +7,15 @@ const HAND_IN_FRONT = "sitting, r.shoulder 25 out 0 turn -25, r.elbow 80 turn 80
 export default {
   "tendon-glides": {
     start: "hand-up",
-    moves: ["r.hand hook", "r.hand tabletop", "r.hand straightFist", "r.hand fist"],
+    moves: [
+      "r.hand hook",
+      "r.hand flat",
+      "r.hand tabletop",
+      "r.hand flat",
+      "r.hand straightFist",
+      "r.hand flat",
+      "r.hand fist",
+    ],
     view: "-60 5",
     zoom: "hand",
     arrows: "none",
@@ -40,17 +48,17 @@ export default {
   },
   "middle-joint-blocking": {
     start:
-      "sitting, r.shoulder 55 out -5 turn -20, r.elbow 60 turn 80, r.hand flat, r.thumb -30, l.hand fist, l.index 40 mid 30 tip 15, l.thumb on index, l.shoulder 60 out -4 turn -37, l.elbow 43 turn -57, l.wrist -64 side 1",
+      "hand-up, r.shoulder 60 out -10, r.elbow 65, r.wrist -30, r.thumb -30, l.hand fist, l.index 45 mid 25 tip 10, l.thumb on index, l.shoulder ~50 out ~0, l.elbow ~80, l.index on r.hand up 7 left 3.5",
     moves: "r.index mid 95 tip 20",
-    view: "68 8",
+    view: "-98 5",
     zoom: "hands",
     arrows: "r.index",
   },
   "fingertip-blocking": {
     start:
-      "sitting, r.shoulder 55 out -5 turn -20, r.elbow 60 turn 80, r.hand flat, r.thumb -30, l.hand fist, l.index 40 mid 30 tip 15, l.thumb on index, l.shoulder 65 out -4 turn -38, l.elbow 36 turn -55, l.wrist -63 side 0",
+      "hand-up, r.shoulder 60 out -10, r.elbow 65, r.wrist -30, r.thumb -30, l.hand fist, l.index 45 mid 25 tip 10, l.thumb on index, l.shoulder ~50 out ~0, l.elbow ~80, l.index on r.hand up 10 left 3.5",
     moves: "r.index tip 85",
-    view: "68 4",
+    view: "-98 5",
     zoom: "hands",
     arrows: "r.index",
   },

@@ -7,13 +7,21 @@ const HAND_IN_FRONT = "sitting, r.shoulder 25 out 0 turn -25, r.elbow 80 turn 80
 export default {
   "thumb-opposition": {
     start: "hand-up, r.hand spread",
-    moves: ["r.hand pinch", "r.hand pinchMiddle", "r.hand pinchRing", "r.hand pinchLittle"],
+    moves: [
+      "r.hand pinch",
+      "r.hand spread",
+      "r.hand pinchMiddle",
+      "r.hand spread",
+      "r.hand pinchRing",
+      "r.hand spread",
+      "r.hand pinchLittle",
+    ],
     show: "r.thumb",
     view: "-72 5",
     zoom: "hand",
     arrows: "none",
     play: "sequence",
-    still: 2,
+    still: 3,
   },
   "thumb-across-the-palm": {
     start: "hand-up, r.thumb -35 out 8",
