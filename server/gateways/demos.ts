@@ -4,6 +4,7 @@ import { availableParallelism } from "node:os";
 import path from "node:path";
 import { demoHash } from "@catalogue/demos";
 import type { DemoFile } from "@shared/exercises/demoPaths";
+import { Refusal } from "../errors";
 import { packageRoot, runsFromSource } from "../paths";
 
 export interface DemoOrder {
@@ -61,7 +62,7 @@ export function demoGallery(cacheFolder: string): DemoGallery {
     }
     const painter = startPainter();
     const lost = () => {
-      release(painter, new Error("The painter ended"));
+      release(painter, new Refusal("unavailable"));
       dispatch();
     };
     painter.on("exit", lost).on("error", lost);
@@ -110,7 +111,7 @@ export function demoGallery(cacheFolder: string): DemoGallery {
     fileOf: (exerciseId, kind) => order(exerciseId, kind, kind === "animation" ? rank.animation : rank.still),
     warm: (exerciseIds) => Promise.allSettled(exerciseIds.map((id) => order(id, "thumb", rank.warming))),
     close() {
-      for (const job of waiting.splice(0)) job.finish(new Error("The server is stopping"));
+      for (const job of waiting.splice(0)) job.finish(new Refusal("unavailable"));
       for (const painter of [...busy.keys(), ...idle.keys()]) painter.kill();
     },
   };
