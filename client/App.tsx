@@ -9,6 +9,8 @@ import { themes } from "@/constants/theme";
 import { useSessionStatus } from "@/hooks/useAccount";
 import { ThemeContext } from "@/hooks/useTheme";
 import "@/lib/i18n";
+// Modules load on first use, which would be too late for the system's answer about motion.
+import "@/lib/motion";
 import { usePreferences } from "@/lib/preferences";
 import { queryClient } from "@/lib/queryClient";
 import { AppNavigator } from "@/navigation/AppNavigator";

@@ -162,3 +162,13 @@ test("a reminder comes in an open tab only while something is due", async ({ ser
   await page.goto("/app/reminders");
   await expect(page.getByText("Next reminder: Wed, 3 Mar, 18:00")).toBeVisible();
 });
+
+test("a demo waits for Play when the device asks for less motion", async ({ server, openAs }) => {
+  const { patient, titles } = await patientWithPlan(server, [{}]);
+  // A fresh load, so that the player is the first to ask.
+  const page = await openAs(patient, "/app/today", mondayMorning);
+  await cardOf(page, titles[0]).getByText(titles[0], { exact: true }).click();
+  await press(page, "Play the demo");
+  await press(page, "Pause the demo");
+  await expect(page.getByRole("button", { name: "Play the demo" })).toBeVisible();
+});

@@ -120,6 +120,6 @@ export default {
     noRun: "Ihre nächste Woche im Ziel kommt",
     runRule: "Eine Woche ist ab 80\u00a0% im Ziel. Ruhetage unterbrechen Ihre Serie nie.",
     weeks: "Ihre Wochen",
-    pain: "Ihr Schmerz",
+    pain: "Ihre Schmerzen",
   },
 } satisfies typeof en;

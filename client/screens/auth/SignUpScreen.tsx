@@ -92,8 +92,6 @@ export default function SignUpScreen({ navigation }: ScreenProps<"SignUp">) {
           </Field>
         )}
       />
-      {problem && <Notice tone="error" message={problem} />}
-      <Button label={t("auth.createAccount")} loading={isSubmitting} onPress={submit} />
       <Button
         compact
         variant="plain"
@@ -101,6 +99,8 @@ export default function SignUpScreen({ navigation }: ScreenProps<"SignUp">) {
         label={t("auth.signUp.read")}
         onPress={() => setReading(true)}
       />
+      {problem && <Notice tone="error" message={problem} />}
+      <Button label={t("auth.createAccount")} loading={isSubmitting} onPress={submit} />
       <PrivacyNotice visible={isReading} onClose={() => setReading(false)} />
     </AccountPage>
   );
