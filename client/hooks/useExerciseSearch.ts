@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react";
+import { startTransition, useEffect, useMemo, useState } from "react";
 
 import type { Exercise } from "@shared/api/exercises";
 import { prepareSearch, quickSearch, searchExercises, type SearchResult } from "@shared/exercises/search";
@@ -20,7 +20,7 @@ export function useExerciseSearch(exercises: readonly Exercise[], query: string)
   useEffect(() => {
     if (!quick.mayBeMistyped) return;
     const mend = () => setMended({ of: quick, result: searchExercises(exercises, query) });
-    const timer = setTimeout(mend, typingPauseMs);
+    const timer = setTimeout(() => startTransition(mend), typingPauseMs);
     return () => clearTimeout(timer);
   }, [quick, exercises, query]);
 

@@ -1,24 +1,24 @@
-import { useCallback, useDeferredValue, useEffect, useRef, useState, type ReactNode } from "react";
+import { startTransition, useCallback, useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type TextInput } from "react-native";
 
 import { AddButton } from "@/components/AddButton";
 import { IconButton } from "@/components/IconButton";
 import { QueryState } from "@/components/QueryState";
-import { SearchField } from "@/components/SearchField";
 import { Stack } from "@/components/Stack";
 import { space } from "@/constants/theme";
 import { peekExercise } from "@/hooks/useExercises";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { Exercise } from "@shared/api/exercises";
-import { bodyRegions, exerciseLimits } from "@shared/exercises/vocabulary";
+import { bodyRegions } from "@shared/exercises/vocabulary";
 
 import { ExerciseActions } from "./ExerciseActions";
 import { ExerciseFormSheet, type FormStart } from "./ExerciseFormSheet";
-import { ExerciseGrid } from "./ExerciseGrid";
+import { ExerciseGrid, SelectedIds } from "./ExerciseGrid";
 import { ExerciseSheet } from "./ExerciseSheet";
 import { FilterSheet } from "./FilterSheet";
 import { LibraryChips } from "./LibraryChips";
+import { LibrarySearch } from "./LibrarySearch";
 import { useGridKeys } from "./useGridKeys";
 import { useGridLayout } from "./useGridLayout";
 import { useLibraryView } from "./useLibraryView";
@@ -50,8 +50,9 @@ export function ExerciseBrowser(props: ExerciseBrowserProps) {
   const { onPick, selectedIds, onAddToPlan, autoFocus, frame = stacked } = props;
   const { t } = useTranslation();
   const lang = useLanguage();
-  const [text, setText] = useState("");
-  const query = useDeferredValue(text);
+  // The list follows the field as soon as there is time, so `query` can be behind `typed`.
+  const typed = useRef("");
+  const [query, setQuery] = useState("");
   const view = useLibraryView(query);
   const { shown, narrowing, setNarrowing } = view;
   const { isMeasured, isBroad, asRows, columns, onLayout } = useGridLayout();
@@ -67,11 +68,11 @@ export function ExerciseBrowser(props: ExerciseBrowserProps) {
   const bodyRegion = bodyRegions.find((region) => narrowing.filters.bodyRegion?.includes(region));
   const create = useCallback((title: string) => setOpened({ form: { title, bodyRegion } }), [bodyRegion]);
 
-  const { activeIndex, onKeyPress } = useGridKeys({
-    query: text,
+  const { activeIndex, onKeyPress, leaveGrid } = useGridKeys({
     count: shown.length,
     columns,
     onEnter(index, withShift) {
+      const text = typed.current;
       if (!view.library.data || (index === undefined && !text.trim())) return;
       const exercise = view.shownFor(text)[index ?? 0];
       if (!exercise) return create(text.trim());
@@ -81,6 +82,12 @@ export function ExerciseBrowser(props: ExerciseBrowserProps) {
       input.current?.select?.();
     },
   });
+
+  function search(text: string) {
+    typed.current = text;
+    leaveGrid();
+    startTransition(() => setQuery(text));
+  }
 
   function mainAction(exercise: Exercise) {
     const isSelected = selectedIds?.includes(exercise.id);
@@ -106,13 +113,10 @@ export function ExerciseBrowser(props: ExerciseBrowserProps) {
   const toolbar = (
     <Stack gap="xs">
       <Stack row gap="sm">
-        <SearchField
+        <LibrarySearch
           ref={input}
-          label={t("exercises.search")}
-          value={text}
-          maxLength={exerciseLimits.queryLength}
           autoFocus={autoFocus}
-          onChangeText={setText}
+          onChangeText={search}
           onKeyPress={onKeyPress}
           style={styles.fill}
         />
@@ -127,7 +131,7 @@ export function ExerciseBrowser(props: ExerciseBrowserProps) {
             icon="plus"
             variant="filled"
             label={t("exercises.create")}
-            onPress={() => create(text.trim())}
+            onPress={() => create(typed.current.trim())}
           />
         )}
       </Stack>
@@ -141,7 +145,7 @@ export function ExerciseBrowser(props: ExerciseBrowserProps) {
         {() =>
           isMeasured && (
             <ExerciseGrid
-              {...{ query, narrowing, columns, asRows, activeIndex, selectedIds }}
+              {...{ query, narrowing, columns, asRows, activeIndex }}
               exercises={shown}
               isExact={view.isExact}
               hidden={view.hidden}
@@ -154,13 +158,13 @@ export function ExerciseBrowser(props: ExerciseBrowserProps) {
           )
         }
       </QueryState>
-      {!onPick && <AddButton label={t("exercises.create")} onPress={() => create(text.trim())} />}
+      {!onPick && <AddButton label={t("exercises.create")} onPress={() => create(typed.current.trim())} />}
     </View>
   );
 
   return (
     <>
-      {frame(toolbar, grid)}
+      <SelectedIds value={selectedIds}>{frame(toolbar, grid)}</SelectedIds>
       {opened && "filters" in opened && (
         <FilterSheet
           exercises={view.unfiltered}

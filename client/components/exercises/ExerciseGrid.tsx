@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { memo, useEffect, useRef } from "react";
+import { createContext, memo, useContext, useEffect, useRef, type ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -15,6 +15,13 @@ import type { Exercise } from "@shared/api/exercises";
 import { ExerciseCard } from "./ExerciseCard";
 import { everything, type Narrowing } from "./useLibraryView";
 
+/** What a picker shows ticked. A context, so that a tick does not make the list draw and measure itself again. */
+export const SelectedIds = createContext<readonly string[] | undefined>(undefined);
+
+function SelectableCard(props: ComponentProps<typeof ExerciseCard>) {
+  return <ExerciseCard {...props} isSelected={useContext(SelectedIds)?.includes(props.exercise.id)} />;
+}
+
 interface ExerciseGridProps {
   exercises: readonly Exercise[];
   query: string;
@@ -26,7 +33,6 @@ interface ExerciseGridProps {
   asRows: boolean;
   activeIndex?: number;
   favouriteIds: readonly string[];
-  selectedIds?: readonly string[];
   onPress: (exercise: Exercise) => void;
   onPreview?: (exercise: Exercise) => void;
   onCreate: (title: string) => void;
@@ -75,13 +81,12 @@ export const ExerciseGrid = memo(function ExerciseGrid(props: ExerciseGridProps)
       ItemSeparatorComponent={null}
       contentContainerStyle={styles.content}
       renderItem={({ item, index }) => (
-        <ExerciseCard
+        <SelectableCard
           exercise={item}
           lang={lang}
           asRow={asRows}
           isActive={index === activeIndex}
           isFavourite={props.favouriteIds.includes(item.id)}
-          isSelected={props.selectedIds?.includes(item.id)}
           onPress={props.onPress}
           onPreview={props.onPreview}
         />

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 
 import { Icon } from "@/components/Icon";
@@ -24,7 +25,12 @@ function stillOf({ mediaPath, mediaType }: Exercise) {
 }
 
 /** Decoration: the title stands beside it. */
-export function ExerciseThumb({ exercise, size = 56, side, style }: ExerciseThumbProps) {
+export const ExerciseThumb = memo(function ExerciseThumb({
+  exercise,
+  size = 56,
+  side,
+  style,
+}: ExerciseThumbProps) {
   const styles = useStyles();
   const still = exercise && stillOf(exercise);
   return (
@@ -43,7 +49,7 @@ export function ExerciseThumb({ exercise, size = 56, side, style }: ExerciseThum
       )}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   frame: {

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { Platform, type TextInputKeyPressEvent } from "react-native";
 
 interface GridKeys {
-  query: string;
   count: number;
   columns: number;
   /** `index` is undefined while no arrow was pressed, which means the best match. */
@@ -10,10 +9,9 @@ interface GridKeys {
 }
 
 /** Lets the arrow keys move through the results while the search field keeps the focus. */
-export function useGridKeys({ query, count, columns, onEnter }: GridKeys) {
-  const [cursor, setCursor] = useState<{ query: string; index: number }>();
-  if (cursor && cursor.query !== query) setCursor(undefined);
-  const index = cursor && count > 0 ? Math.min(cursor.index, count - 1) : undefined;
+export function useGridKeys({ count, columns, onEnter }: GridKeys) {
+  const [cursor, setCursor] = useState<number>();
+  const index = cursor !== undefined && count > 0 ? Math.min(cursor, count - 1) : undefined;
 
   function onKeyPress(event: TextInputKeyPressEvent) {
     const { key, shiftKey = false, isComposing } = event.nativeEvent as KeyboardEvent;
@@ -25,9 +23,13 @@ export function useGridKeys({ query, count, columns, onEnter }: GridKeys) {
     event.preventDefault();
     if (step === undefined) return onEnter(index, shiftKey);
     const next = index === undefined ? Math.min(step, 0) : Math.min(index + step, count - 1);
-    setCursor(next < 0 ? undefined : { query, index: next });
+    setCursor(next < 0 ? undefined : next);
+  }
+
+  function leaveGrid() {
+    if (cursor !== undefined) setCursor(undefined);
   }
 
   // A phone's search key only puts the keyboard away.
-  return { activeIndex: index, onKeyPress: Platform.select({ web: onKeyPress }) };
+  return { activeIndex: index, leaveGrid, onKeyPress: Platform.select({ web: onKeyPress }) };
 }

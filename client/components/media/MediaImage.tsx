@@ -1,11 +1,13 @@
-import { Image, type ImageProps } from "expo-image";
 import { useState } from "react";
 
 import { useIsOnline } from "@/lib/connectivity";
 import { renewSignature, useMediaUri } from "@/lib/media";
 import { unsignedPath } from "@/lib/mediaPaths";
 
-interface MediaImageProps extends Omit<ImageProps, "source"> {
+import { Picture } from "./Picture";
+import type { PictureProps } from "./pictureProps";
+
+interface MediaImageProps extends Omit<PictureProps, "uri" | "cacheKey"> {
   path: string | null | undefined;
 }
 
@@ -14,19 +16,17 @@ export function MediaImage({ path, accessibilityLabel = "", onError, ...rest }: 
   const uri = useMediaUri(path);
   const online = useIsOnline();
   const [failedUri, setFailedUri] = useState<string | null>();
-  const cacheKey = path ? unsignedPath(path) : undefined;
   return (
-    <Image
+    <Picture
       // A picture that did not load is tried again when the connection changes.
       key={uri && uri === failedUri ? String(online) : "true"}
-      source={uri ? { uri, cacheKey } : null}
-      recyclingKey={cacheKey}
-      cachePolicy="memory-disk"
+      uri={uri}
+      cacheKey={path ? unsignedPath(path) : undefined}
       accessibilityLabel={accessibilityLabel}
-      onError={(event) => {
+      onError={() => {
         setFailedUri(uri);
         renewSignature(path);
-        onError?.(event);
+        onError?.();
       }}
       {...rest}
     />

@@ -21,11 +21,11 @@ import { sizeFacts } from "../planFacts";
 import { AllRowsSheet } from "./AllRowsSheet";
 import { ConflictSheet } from "./ConflictSheet";
 import { DoseSheet } from "./DoseSheet";
-import type { RowSheet } from "./EditorRow";
 import { PlanPane } from "./PlanPane";
 import { SwapSheet } from "./SwapSheet";
 import { Tray } from "./Tray";
 import { useRowActions } from "./useRowActions";
+import type { RowSheet } from "./useRowCommands";
 import type { Saving } from "./useSaving";
 
 const Picker = memo(ExerciseBrowser);

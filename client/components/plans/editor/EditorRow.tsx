@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useRef, type ComponentType, type ReactNode } from "react";
+import { memo, useEffect, useRef, type ComponentType, type ReactNode } from "react";
 import { TextInput, View } from "react-native";
 
 import { ExerciseThumb } from "@/components/exercises/ExerciseThumb";
@@ -11,17 +11,14 @@ import { useIsWide } from "@/hooks/useIsWide";
 import { useLanguage } from "@/hooks/useLanguage";
 import { makeStyles, useTheme } from "@/hooks/useTheme";
 import { i18n } from "@/lib/i18n";
-import { showMenu } from "@/lib/overlays";
 import type { Exercise } from "@shared/api/exercises";
-import type { Dose } from "@shared/api/plans";
 import type { PlanRow } from "@shared/plans/content";
 import { detailTexts, frequencyText } from "@shared/plans/doseText";
 import { planLimits } from "@shared/plans/vocabulary";
 
 import { DoseStepper } from "./DoseStepper";
 import type { RowActions } from "./useRowActions";
-
-export type RowSheet = { kind: "dose" | "swap"; rowId: string };
+import { useRowCommands, type RowCommands, type RowSheet } from "./useRowCommands";
 
 export interface EditorRowProps {
   row: PlanRow;
@@ -33,23 +30,13 @@ export interface EditorRowProps {
   Handle: ComponentType<{ children: ReactNode }>;
 }
 
-export const EditorRow = memo(function EditorRow({
-  row,
-  exercise,
-  actions,
-  onOpen,
-  onReveal,
-  Handle,
-}: EditorRowProps) {
+export const EditorRow = memo(function EditorRow(props: EditorRowProps) {
+  const { row, exercise, actions, onOpen, onReveal, Handle } = props;
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
   const language = useLanguage();
-  const isWide = useIsWide();
   const box = useRef<View>(null);
-  const { t } = i18n;
-  const title = exercise?.title ?? t("plans.unknownExercise");
-  const change = useCallback((dose: Partial<Dose>) => actions.change(row.id, dose), [actions, row.id]);
-  const open = (kind: RowSheet["kind"]) => onOpen({ kind, rowId: row.id });
+  const title = exercise?.title ?? i18n.t("plans.unknownExercise");
+  const commands = useRowCommands(row, title, actions, onOpen);
 
   useEffect(() => {
     if (onReveal && box.current) onReveal(box.current);
@@ -60,19 +47,6 @@ export const EditorRow = memo(function EditorRow({
     ...detailTexts(row, language),
   ]);
 
-  const menu = () =>
-    showMenu({
-      title,
-      items: [
-        { label: t("plans.row.details"), icon: "sliders", onPress: () => open("dose") },
-        { label: t("plans.row.duplicate"), icon: "copy", onPress: () => actions.duplicate(row) },
-        { label: t("plans.row.top"), icon: "chevrons-up", onPress: () => actions.moveTo(row, 0) },
-        { label: t("plans.row.up"), icon: "arrow-up", onPress: () => actions.moveBy(row, -1) },
-        { label: t("plans.row.down"), icon: "arrow-down", onPress: () => actions.moveBy(row, 1) },
-        { label: t("plans.row.bottom"), icon: "chevrons-down", onPress: () => actions.moveTo(row, Infinity) },
-      ],
-    });
-
   return (
     <View
       ref={box}
@@ -81,79 +55,106 @@ export const EditorRow = memo(function EditorRow({
       testID="plan-row"
       style={[styles.row, onReveal && styles.marked]}
     >
-      <View style={styles.line}>
-        <Handle>
-          <View testID="drag-handle" style={styles.grip}>
-            <Icon name="menu" color="secondary" />
-          </View>
-        </Handle>
-        <Touchable style={styles.main} onPress={() => open("dose")}>
-          <ExerciseThumb exercise={exercise} side={row.side} />
-          <View style={styles.words}>
-            <Text variant="label">{title}</Text>
-            <Text variant="detail" color={details ? "secondary" : "accentText"}>
-              {details || t(exercise?.oneSided ? "plans.row.moreWithSide" : "plans.row.more")}
-            </Text>
-          </View>
-        </Touchable>
-        <IconButton
-          icon="more-horizontal"
-          color="secondary"
-          label={t("common.actionsFor", { name: title })}
-          onPress={menu}
-        />
-      </View>
+      <TitleLine {...{ title, details, exercise, commands, Handle }} side={row.side} />
       <View style={styles.steppers}>
-        <DoseStepper field="sets" value={row.sets} onChange={change} />
+        <DoseStepper field="sets" value={row.sets} onChange={commands.change} />
         <DoseStepper
           field={row.holdSeconds ? "holdSeconds" : "reps"}
           value={row.holdSeconds ?? row.reps ?? 1}
-          onChange={change}
+          onChange={commands.change}
         />
-        <DoseStepper field="perWeek" value={row.perWeek} onChange={change} />
+        <DoseStepper field="perWeek" value={row.perWeek} onChange={commands.change} />
       </View>
-      <View style={styles.line}>
-        <TextInput
-          aria-label={t("plans.dose.note")}
-          placeholder={t("plans.dose.note")}
-          placeholderTextColor={colors.secondary}
-          keyboardAppearance={scheme}
-          maxLength={planLimits.noteLength}
-          multiline
-          numberOfLines={Math.min(4, Math.ceil((row.note?.length || 1) / 28))}
-          value={row.note ?? ""}
-          onChangeText={(note) => change({ note })}
-          style={styles.note}
-        />
-        {isWide && (
-          <>
-            <IconButton
-              icon="arrow-up"
-              color="secondary"
-              label={t("plans.row.up")}
-              onPress={() => actions.moveBy(row, -1)}
-            />
-            <IconButton
-              icon="arrow-down"
-              color="secondary"
-              label={t("plans.row.down")}
-              onPress={() => actions.moveBy(row, 1)}
-            />
-          </>
-        )}
-        <IconButton
-          icon="repeat"
-          color="accentText"
-          label={t("plans.row.swap")}
-          onPress={() => open("swap")}
-        />
-        <IconButton
-          icon="trash-2"
-          color="error"
-          label={t("common.remove")}
-          onPress={() => actions.remove(row, title)}
-        />
-      </View>
+      <NoteLine note={row.note ?? ""} commands={commands} />
+    </View>
+  );
+});
+
+interface TitleLineProps extends Pick<EditorRowProps, "exercise" | "Handle"> {
+  title: string;
+  details: string;
+  side: PlanRow["side"];
+  commands: RowCommands;
+}
+
+const TitleLine = memo(function TitleLine({
+  title,
+  details,
+  exercise,
+  side,
+  commands,
+  Handle,
+}: TitleLineProps) {
+  const styles = useStyles();
+  const { t } = i18n;
+  return (
+    <View style={styles.line}>
+      <Handle>
+        <View testID="drag-handle" style={styles.grip}>
+          <Icon name="menu" color="secondary" />
+        </View>
+      </Handle>
+      <Touchable style={styles.main} onPress={() => commands.open("dose")}>
+        <ExerciseThumb exercise={exercise} side={side} />
+        <View style={styles.words}>
+          <Text variant="label">{title}</Text>
+          <Text variant="detail" color={details ? "secondary" : "accentText"}>
+            {details || t(exercise?.oneSided ? "plans.row.moreWithSide" : "plans.row.more")}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="more-horizontal"
+        color="secondary"
+        label={t("common.actionsFor", { name: title })}
+        onPress={commands.showMenu}
+      />
+    </View>
+  );
+});
+
+const NoteLine = memo(function NoteLine({ note, commands }: { note: string; commands: RowCommands }) {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const isWide = useIsWide();
+  const { t } = i18n;
+  return (
+    <View style={styles.line}>
+      <TextInput
+        aria-label={t("plans.dose.note")}
+        placeholder={t("plans.dose.note")}
+        placeholderTextColor={colors.secondary}
+        keyboardAppearance={scheme}
+        maxLength={planLimits.noteLength}
+        multiline
+        numberOfLines={Math.min(4, Math.ceil((note.length || 1) / 28))}
+        value={note}
+        onChangeText={(typed) => commands.change({ note: typed })}
+        style={styles.note}
+      />
+      {isWide && (
+        <>
+          <IconButton
+            icon="arrow-up"
+            color="secondary"
+            label={t("plans.row.up")}
+            onPress={() => commands.moveBy(-1)}
+          />
+          <IconButton
+            icon="arrow-down"
+            color="secondary"
+            label={t("plans.row.down")}
+            onPress={() => commands.moveBy(1)}
+          />
+        </>
+      )}
+      <IconButton
+        icon="repeat"
+        color="accentText"
+        label={t("plans.row.swap")}
+        onPress={() => commands.open("swap")}
+      />
+      <IconButton icon="trash-2" color="error" label={t("common.remove")} onPress={commands.remove} />
     </View>
   );
 });
