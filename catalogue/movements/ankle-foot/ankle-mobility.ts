@@ -82,10 +82,10 @@ export default {
   "standing-foot-roll": {
     start:
       "standing, hip out 4, l.shoulder ~0 out ~35, l.hand on counter, arch -0.8, lift foot, heel on floor, outerToes on floor",
-    moves: "ankle out -22, arch 1, knee 0",
+    moves: "ankle out -32, arch 1, knee 0",
     show: "ankle",
-    view: "front",
-    zoom: "shins",
-    arrows: "ankle push out out 12",
+    view: "0 6",
+    zoom: "feet",
+    arrows: "ankle out 11 up 3",
   },
 } satisfies Movements;

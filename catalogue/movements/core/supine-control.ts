@@ -61,10 +61,10 @@ export default {
     arrows: "r.knee push back, r.hand push ahead",
   },
   "dead-bug-with-gym-ball": {
-    start: "tabletop, hip 82, arm forward, shoulder 92, hand flat",
+    start: "tabletop, hip 82, arm forward, shoulder 79, elbow turn -85, hand flat",
     moves: ["r.hip 15, r.knee 3, l.shoulder 168", "start", "l.hip 15, l.knee 3, r.shoulder 168"],
     show: "abs",
-    props: "bigBall belly up 40 back 6 size 24",
+    props: "bigBall belly up 52 ahead 1 size 22",
     play: "cycle",
     still: 1,
   },

@@ -41,11 +41,11 @@ export default {
     play: "hold",
   },
   "isometric-wrist-extension": {
-    start: `${ON_TABLE}, l.blade ahead 5, r.shoulder turn -25, r.elbow turn -80, r.hand grip, l.hand cup, l.shoulder 47 out -13 turn -69, l.elbow 34 turn -32, l.wrist -18 side 1`,
+    start: `${ON_TABLE}, l.blade ahead 6, r.shoulder turn -25, r.elbow turn -80, r.hand fist, l.shoulder ~55 out ~0 turn ~-70, l.hand on r.backOfHand down 0.5, l.hand flat`,
     show: "r.wristExtensors",
-    view: "10 24",
+    view: "70 16",
     zoom: "forearm l.wrist",
-    arrows: "r.hand push up right 11",
+    arrows: "r.hand push up down 9 ahead 2, l.backOfHand push down up 10",
   },
   "eccentric-wrist-flexion": {
     start:

@@ -70,10 +70,10 @@ export default {
     arrows: "l.hip",
   },
   "isometric-hip-abduction-at-wall": {
-    start: "standing, lift l.foot, l.hip 65 out 18, l.knee 85, l.outerKnee on wallLeft, arm crossed",
+    start: "standing, lift l.foot, l.hip 65 out 24 turn 14, l.knee 85, l.outerKnee on wallLeft, arm crossed",
     show: "r.outerHip",
-    view: "15 8",
-    arrows: "l.knee push left",
+    view: "0 4",
+    arrows: "l.knee push left left 30",
   },
   "seated-hip-abduction-with-band": {
     start: "sitting, hip out 5, arm hips",

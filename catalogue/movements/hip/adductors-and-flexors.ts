@@ -37,10 +37,10 @@ export default {
       "side-lying, lift l.flank, lift head, lift leg, body side 15, lumbar side ~15, neck side 0, l.blade ahead 0, l.shoulder 0 out 55, l.elbow 90, l.forearm on floor, l.hand fist, r.hip 0 out ~30, r.knee 90, r.innerKnee slides floor up 42, l.hip 35 out ~0, l.knee 70",
     moves: "lift l.hip, lumbar side 0, body side ~0, r.hip out 0, l.hip out 10, l.shoulder out 85",
     play: "hold",
-    props: "chair right 44 back 8",
+    props: "stool right 46 back 8",
     show: "r.adductors",
-    view: "12 18",
-    arrows: "pelvis",
+    view: "8 18",
+    arrows: "pelvis up 34 right 10",
   },
   "copenhagen-plank": {
     start:

@@ -54,10 +54,10 @@ export default {
     still: 1,
   },
   "lateral-step-down": {
-    start: "standing-step, arm hips, lift l.foot, l.hip 5 out 20, l.knee 0, l.ankle 8",
-    moves: "r.knee ~70, r.hip ~60, l.knee 0, l.heel on floor left 24 ahead 4, over r.foot, slow",
+    start: "standing-step, arm hips, lift l.foot, l.hip 5 out 24, l.knee 0, l.ankle 8",
+    moves: "r.knee ~70, r.hip ~60, l.knee 0, l.foot on floor left 30 ahead 4, slow",
     show: "r.quads",
-    view: "25 8",
+    view: "-8 12",
     arrows: "l.heel",
   },
   "bulgarian-split-squat": {

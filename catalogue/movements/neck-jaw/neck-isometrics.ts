@@ -16,11 +16,11 @@ export default {
     arrows: "head push ahead back 20",
   },
   "isometric-neck-extension": {
-    start: "sitting, arm behindHead",
+    start: "sitting, shoulder ~30 out ~140 turn ~85, elbow ~130, hand on head back 2 up 2 out 7, hand flat",
     show: "neckBack",
-    view: "125 8",
-    zoom: "head chest elbow",
-    arrows: "forehead push back ahead 22",
+    view: "122 4",
+    zoom: "upper",
+    arrows: "forehead push back ahead 22, head push ahead back 36",
   },
   "isometric-neck-rotation": {
     start:

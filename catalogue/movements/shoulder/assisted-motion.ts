@@ -30,19 +30,22 @@ export default {
     start: "hook-lying, r.shoulder 25 out -18 turn -30, r.elbow 25, l.hand on r.wrist, l.hand grip",
     moves: ["r.shoulder 90 out -18, r.elbow 12", "r.shoulder 150"],
     show: "r.shoulder",
-    view: "raised",
+    view: "28 38",
     arrows: "r.hand",
+    zoom: "head pelvis hand elbow",
   },
   "arm-cradle": {
-    start: "sitting, body 20, r.shoulder 42 out -10 turn -90, r.elbow 90, l.hand on r.elbow",
+    start:
+      "sitting, body 20, r.shoulder 42 out -10 turn -90, r.elbow 90, l.hand on r.elbow down 3, l.hand cup",
     moves: [
       "r.shoulder 42 out -35 turn -95, r.elbow 70, thoracic turn -12",
       "r.shoulder 42 out 15 turn -80, r.elbow 105, thoracic turn 15",
     ],
     show: "r.shoulder",
-    view: "10 10",
-    arrows: "r.elbow",
+    view: "25 4",
+    arrows: "r.elbow right 26 down 10",
     play: "cycle",
+    zoom: "upper",
   },
   "sideways-table-slide": {
     start: "sitting, r.shoulder ~0 out ~35 turn ~70, r.elbow ~60, r.hand slides table",

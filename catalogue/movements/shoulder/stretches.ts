@@ -43,13 +43,14 @@ export default {
   "doorway-external-rotation-stretch": {
     start: "standing, r.arm bent, r.shoulder turn 5, r.wrist -60, r.hand on door",
     moves: [
-      "step l.foot back 10, body turn -25, r.elbow 90, r.shoulder 0 out 6 turn ~30",
-      "step r.foot ahead 8, body turn -50, r.elbow 90, r.shoulder 0 out 6 turn ~55",
+      "step l.foot back 10, body turn -25, neck turn -30, r.elbow 90, r.shoulder 0 out 6 turn ~30",
+      "step r.foot ahead 8, body turn -50, neck turn -60, r.elbow 90, r.shoulder 0 out 6 turn ~55",
     ],
     show: "r.shoulder",
-    view: "100 14",
-    arrows: "l.shoulder",
+    view: "140 40",
+    arrows: "nose left 22",
     play: "hold",
+    zoom: "upper",
   },
   "doorway-lat-stretch": {
     start: "standing, body 10, hip 10, r.shoulder 75, r.elbow 15, r.hand on door, r.hand grip",

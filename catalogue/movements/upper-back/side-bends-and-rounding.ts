@@ -42,7 +42,7 @@ export default {
     moves: "lumbar side -14, thoracic side -20, r.shoulder out -10, l.shoulder out 18",
     play: "hold",
     show: "r.lats",
-    view: "120 50",
+    view: "82 34",
     arrows: "r.hand",
   },
   "side-lying-rib-stretch": {

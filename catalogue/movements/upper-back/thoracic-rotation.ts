@@ -69,11 +69,11 @@ export default {
       "r.shoulder 172 out -5, thoracic turn 15",
       "lift l.flank, r.shoulder 180 out 85, thoracic turn 62, lumbar turn 24, neck turn 10, l.shoulder out 80",
     ],
-    props: "bolster under r.knee",
     show: "r.chest",
     view: "-40 40",
     arrows: "r.hand",
     still: 1,
+    props: "bolster under r.knee back 10 right 3",
   },
   "half-kneeling-wall-rotation": {
     start: "half-kneeling, arm forward, shoulder out -10, hand flat",

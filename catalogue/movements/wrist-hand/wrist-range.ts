@@ -44,13 +44,13 @@ export default {
     play: "circle",
   },
   "dart-throwers-motion": {
-    start: `${ELBOW_PROPPED}, r.elbow turn -45, r.hand beak, r.wrist -45 side 20`,
+    start: `${ELBOW_PROPPED}, r.elbow turn -45, r.hand pinch, r.wrist -45 side 20`,
     moves: "r.wrist 40 side -30",
     props: "table r.elbow",
     show: "r.wrist",
-    view: "80 10",
+    view: "45 15",
     zoom: "forearm",
-    arrows: "r.hand",
+    arrows: "r.middle",
   },
   "tenodesis-motion": {
     start: `${ELBOW_PROPPED}, r.wrist 65, r.fingers 8 mid 10 tip 5`,
@@ -95,7 +95,7 @@ export default {
   },
   "wrist-rocking-on-all-fours": {
     start: "all-fours, hand spread, elbow 0, move pelvis back 10",
-    moves: "elbow 0, move pelvis ahead 14, instep on floor up 1.5",
+    moves: "elbow 0, move pelvis ahead 21, instep on floor up 1.5",
     show: "wrist",
     view: "side",
     arrows: "upperBack",
