@@ -1,4 +1,4 @@
-import { useCallback, useEffect, type ComponentType, type ReactNode } from "react";
+import { useCallback, useDeferredValue, useEffect, type ComponentType, type ReactNode } from "react";
 import { StyleSheet, type ScrollView } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useAnimatedRef } from "react-native-reanimated";
@@ -19,7 +19,10 @@ export interface SortableRowsProps {
 const idOf = (row: PlanRow) => row.id;
 
 /** The only module that uses the drag libraries, which are large: `RowList` loads it on demand. */
-export function SortableRows({ rows, renderRow, onMove, scrollView }: SortableRowsProps) {
+export function SortableRows({ rows: latest, renderRow, onMove, scrollView }: SortableRowsProps) {
+  // The list hides a new row until it is measured, so the tap that adds one is painted without waiting for it.
+  const earlier = useDeferredValue(latest);
+  const rows = latest.length > earlier.length ? earlier : latest;
   const scrollableRef = useAnimatedRef<ScrollView>();
   useEffect(() => void scrollableRef(scrollView), [scrollableRef, scrollView]);
   const renderItem = useCallback(
