@@ -52,8 +52,11 @@ interface Frame {
   changeDates: readonly CalendarDate[];
 }
 
-/** Both charts share one time axis of whole weeks, so that a day lies at the same place in each. */
-function axisOf({ period, width, format, changeDates }: Frame) {
+/**
+ * Both charts share one time axis of whole weeks, so that a day lies at the same place in each. A label stands
+ * under the middle of its week and names the day that many days after Monday.
+ */
+function axisOf({ period, width, format, changeDates }: Frame, labelledDay = 0) {
   const weekCount = daysBetween(period.from, weekStart(period.to)) / 7 + 1;
   const slot = (width - LEFT) / weekCount;
   const xOf = (date: CalendarDate) => LEFT + ((daysBetween(period.from, date) + 0.5) / 7) * slot;
@@ -61,7 +64,7 @@ function axisOf({ period, width, format, changeDates }: Frame) {
   const labels: Drawing["labels"] = [];
   // From the last week whose label does not run over the edge.
   for (let week = Math.floor(weekCount - 0.5 - 26 / slot); week >= 0; week -= every) {
-    const start = addDays(period.from, 7 * week);
+    const start = addDays(period.from, 7 * week + labelledDay);
     const text = weekCount > 52 ? `${start.slice(5, 7)}/${start.slice(0, 4)}` : format.date(start, "short");
     const x = round(LEFT + (week + 0.5) * slot);
     labels.push({ x, y: CHART_HEIGHT - 5, text, ink: "label", anchor: "middle" });
@@ -123,7 +126,8 @@ export function drawWeeks(frame: Frame): Drawing {
 }
 
 export function drawPain(frame: Frame): Drawing {
-  const { slot, xOf, labels, marks } = axisOf(frame);
+  // Its dots are days, so a label must name the day that it stands under: Thursday.
+  const { slot, xOf, labels, marks } = axisOf(frame, 3);
   const r = slot > 40 ? 3.5 : slot > 14 ? 2.5 : 1.2;
   const pointOf = ({ localDate, score }: PainDay) => `${round(xOf(localDate))} ${round(yOf(score / 10))}`;
   const points = frame.period.pain.map(pointOf);
