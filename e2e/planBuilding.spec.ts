@@ -126,12 +126,17 @@ test("rows are dragged, swapped, duplicated and removed, and the history tells i
   });
   const page = await openAs(therapist, editorOf(plan), { viewport: { width: 390, height: 1200 } });
 
-  // Dragging joins in once its code has loaded.
+  // Dragging joins in once its code has loaded, and once the rows are measured.
+  await expect(page.getByTestId("sortable-rows")).toBeVisible();
   await expect(async () => {
+    await page.evaluate(() => getSelection().removeAllRanges());
     await rowOf(page, "Clamshell").getByTestId("drag-handle").hover();
     const { x, y } = await rowOf(page, "Clamshell").boundingBox();
     await page.mouse.down();
+    // As a hand does: a move before the row has lifted cancels the drag.
+    await page.waitForTimeout(400);
     await page.mouse.move(x + 20, y - 180, { steps: 20 });
+    await page.waitForTimeout(400);
     await page.mouse.up();
     await expect(button(page, "Save changes")).toBeEnabled({ timeout: 2000 });
   }).toPass();

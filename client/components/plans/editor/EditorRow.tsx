@@ -169,7 +169,13 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   marked: { borderColor: colors.accent },
   line: { flexDirection: "row", alignItems: "center", paddingRight: space.xs },
-  grip: { width: size.target, height: size.target, alignItems: "center", justifyContent: "center" },
+  grip: {
+    width: size.target,
+    height: size.target,
+    alignItems: "center",
+    justifyContent: "center",
+    userSelect: "none",
+  },
   main: {
     flex: 1,
     minHeight: size.target,

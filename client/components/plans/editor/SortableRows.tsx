@@ -31,7 +31,7 @@ export function SortableRows({ rows: latest, renderRow, onMove, scrollView }: So
   );
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView testID="sortable-rows" style={styles.root}>
       <Sortable.Grid
         data={rows}
         keyExtractor={idOf}
